@@ -1,0 +1,124 @@
+import { z } from 'zod/v3';
+
+import { createRecord } from '@/lib/collections';
+import { findMonthStartViolation } from '@/lib/hijri/monthStarts';
+import { CALCULATION_METHODS, PRESET_ANGLES } from '@/lib/prayer/calculationMethods';
+import { OBLIGATORY_PRAYERS, PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
+import { isIsoDate } from '@/lib/time/isoDate';
+import { isValidTimezone } from '@/lib/time/timezone';
+
+import {
+  clockTimeField,
+  createDegreesField,
+  createField,
+  httpsUrlField,
+  textField,
+} from './fields';
+
+const angleField = createDegreesField(10, 21);
+
+// Abbreviations such as EST are valid zone names, but they do not follow a city's DST.
+const timezoneField = createField(
+  z
+    .string()
+    .regex(/\/|^UTC$/)
+    .refine(isValidTimezone),
+  'an IANA timezone such as "Europe/Berlin"',
+);
+
+const offsetField = createField(
+  z.number().int().min(-120).max(120),
+  'a whole number of minutes from -120 to 120',
+);
+
+const iqamaRuleField = createField(
+  z.union([z.number().int().min(0).max(180), clockTimeField]),
+  'the minutes after the start (0 to 180) or a 24-hour time as "HH:mm"',
+);
+
+const hijriMonthStartsSchema = z
+  .record(
+    createField(
+      z.string().regex(/^1[45]\d\d-(0[1-9]|1[0-2])$/),
+      'keyed by a Hijri month such as "1448-09"',
+    ),
+    createField(z.string().refine(isIsoDate), 'a date as "YYYY-MM-DD"'),
+  )
+  .superRefine((announcedStarts, context) => {
+    for (const [hijriMonth, date] of Object.entries(announcedStarts)) {
+      const message = findMonthStartViolation(announcedStarts, hijriMonth, date);
+      if (message) context.addIssue({ code: 'custom', path: [hijriMonth], message });
+    }
+  });
+
+const bankAccountSchema = z.strictObject({
+  holder: textField,
+  iban: textField,
+  bic: textField.optional(),
+  reference: textField.optional(),
+});
+export type BankAccount = z.infer<typeof bankAccountSchema>;
+
+export const mosqueSchema = z
+  .strictObject({
+    name: textField,
+    city: textField,
+    address: textField,
+    latitude: createDegreesField(-90, 90),
+    longitude: createDegreesField(-180, 180),
+    timezone: timezoneField,
+
+    calcMethod: createField(
+      z.enum(CALCULATION_METHODS),
+      `one of ${CALCULATION_METHODS.join(', ')}`,
+    ),
+    fajrAngle: angleField.optional(),
+    ishaAngle: angleField.optional(),
+    asrFactor: createField(z.union([z.literal(1), z.literal(2)]), '1 or 2'),
+    highLatitudeRule: createField(
+      z.enum(['whenUnreachable', 'always']),
+      '"whenUnreachable" or "always"',
+    ).default('whenUnreachable'),
+    offsets: z.strictObject(createRecord(PRAYER_KEYS, () => offsetField.default(0))).default({}),
+    hijriMonthStarts: hijriMonthStartsSchema.default({}),
+
+    iqamaRules: z
+      .strictObject(createRecord(OBLIGATORY_PRAYERS, () => iqamaRuleField.optional()))
+      .default({}),
+    jumaTime: clockTimeField,
+    jumaTimeDst: clockTimeField.optional(),
+    additionalJumaTimes: z
+      .array(z.strictObject({ time: clockTimeField, dstTime: clockTimeField.optional() }))
+      .default([]),
+
+    calendarId: createField(
+      z.string().regex(/^[^\s/@]+@[^\s/@]+$/),
+      'a Google Calendar ID such as "abc123@group.calendar.google.com"',
+    ),
+    donateUrl: httpsUrlField,
+    joinUrl: httpsUrlField,
+    contactPhone: createField(
+      z.string().regex(/^\+?[\d(][\d ()/-]{3,}\d$/),
+      'a phone number such as "+49 30 1234567"',
+    ),
+    contactEmail: createField(z.string().email(), 'an e-mail address'),
+    contactMessagingUrl: httpsUrlField.optional(),
+    bankAccount: bankAccountSchema.optional(),
+  })
+  .transform((fields, context) => {
+    function resolveAngle(key: 'fajrAngle' | 'ishaAngle'): number {
+      const angle = fields[key] ?? PRESET_ANGLES[fields.calcMethod]?.[key];
+      if (angle !== undefined) return angle;
+      context.addIssue({
+        code: 'custom',
+        path: [key],
+        message: 'must be set when calcMethod is "Custom"',
+      });
+      return z.NEVER;
+    }
+    return {
+      ...fields,
+      fajrAngle: resolveAngle('fajrAngle'),
+      ishaAngle: resolveAngle('ishaAngle'),
+    };
+  });

@@ -1,0 +1,72 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+
+import { type ClockTime, formatClockTime, NOON_MINUTE } from './clockTime';
+import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from './durations';
+import { convertFromEpochDay, convertToEpochDay, type IsoDate, parseIsoDate } from './isoDate';
+
+// A "wall time" is a local date and time, encoded as the epoch milliseconds that the same
+// date and time would have in UTC. Adding days to it is independent of DST.
+
+const TIMEZONE_NAME_PATTERN = /^[A-Za-z][\w/+-]*$/;
+
+export function isValidTimezone(timezone: string): boolean {
+  return TIMEZONE_NAME_PATTERN.test(timezone) && !Number.isNaN(tzOffset(timezone, new Date(0)));
+}
+
+/** The offset is positive east of Greenwich. */
+export function getUtcOffsetMinutes(instant: Date, timezone: string): number {
+  return tzOffset(timezone, instant);
+}
+
+function getUtcOffsetMs(epochMs: number, timezone: string): number {
+  return getUtcOffsetMinutes(new Date(epochMs), timezone) * MINUTE_MS;
+}
+
+export function convertToWallTime(epochMs: number, timezone: string): number {
+  return epochMs + getUtcOffsetMs(epochMs, timezone);
+}
+
+/**
+ * Returns epoch milliseconds. As in RFC 5545, a wall time that a DST change repeats means its
+ * first occurrence, and one that it skips is read with the offset from before the change.
+ */
+export function convertFromWallTime(wallTimeMs: number, timezone: string): number {
+  const earlierOffsetMs = getUtcOffsetMs(wallTimeMs - DAY_MS, timezone);
+  const laterOffsetMs = getUtcOffsetMs(wallTimeMs - earlierOffsetMs, timezone);
+  const isAfterChange =
+    laterOffsetMs !== earlierOffsetMs &&
+    getUtcOffsetMs(wallTimeMs - laterOffsetMs, timezone) === laterOffsetMs;
+  return wallTimeMs - (isAfterChange ? laterOffsetMs : earlierOffsetMs);
+}
+
+export function getZonedDate(instant: Date, timezone: string): IsoDate {
+  return convertFromEpochDay(Math.floor(convertToWallTime(instant.getTime(), timezone) / DAY_MS));
+}
+
+export function getZonedMinuteOfDay(instant: Date, timezone: string): number {
+  return Math.floor(convertToWallTime(instant.getTime(), timezone) / MINUTE_MS) % MINUTES_PER_DAY;
+}
+
+export function formatZonedClockTime(instant: Date, timezone: string): ClockTime {
+  return formatClockTime(getZonedMinuteOfDay(instant, timezone));
+}
+
+/** minuteOfDay may lie in the previous or the next day. */
+export function createZonedInstant(date: IsoDate, minuteOfDay: number, timezone: string): Date {
+  const wallTimeMs = convertToEpochDay(date) * DAY_MS + minuteOfDay * MINUTE_MS;
+  return new Date(convertFromWallTime(wallTimeMs, timezone));
+}
+
+function getNoonUtcOffsetMinutes(date: IsoDate, timezone: string): number {
+  return getUtcOffsetMinutes(createZonedInstant(date, NOON_MINUTE, timezone), timezone);
+}
+
+/** Returns how far the clocks are ahead of standard time at noon on date. */
+export function getDstOffsetMinutes(date: IsoDate, timezone: string): number {
+  const { year } = parseIsoDate(date);
+  const standardOffsetMinutes = Math.min(
+    getNoonUtcOffsetMinutes(`${year}-01-01`, timezone),
+    getNoonUtcOffsetMinutes(`${year}-07-01`, timezone),
+  );
+  return Math.max(0, getNoonUtcOffsetMinutes(date, timezone) - standardOffsetMinutes);
+}
