@@ -1,0 +1,35 @@
+import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import { formatHijriMonth } from '@/lib/hijri/monthStarts';
+import { getDayTimes } from '@/lib/prayer/getDayTimes';
+import { addDays, convertFromEpochDay, type IsoDate, listDates } from '@/lib/time/isoDate';
+
+import { checkBankAccount } from './checkBankAccount';
+import { checkIqamaTimes, listJumaWarnings } from './checkCongregationTimes';
+import { checkTimeOrder } from './checkTimeOrder';
+
+const CHECKED_DAY_COUNT = 366;
+
+function listShiftedMonthNotes({ monthStartOverrides, hijriMonthStarts }: MosqueConfig): string[] {
+  return [...monthStartOverrides]
+    .filter(([monthIndex]) => !(formatHijriMonth(monthIndex) in hijriMonthStarts))
+    .map(
+      ([monthIndex, epochDay]) =>
+        `Note: Hijri month ${formatHijriMonth(monthIndex)} moves to ${convertFromEpochDay(epochDay)}, so that every month has 29 or 30 days.`,
+    );
+}
+
+/** Checks a year from today. Returns the lines of the report, or throws an InputError. */
+export function createConfigReport(config: MosqueConfig, today: IsoDate): string[] {
+  const range = { first: today, last: addDays(today, CHECKED_DAY_COUNT) };
+  const days = listDates(range).map((date) => getDayTimes(config, date));
+
+  if (config.bankAccount) checkBankAccount(config.bankAccount);
+  checkTimeOrder(config, days);
+  checkIqamaTimes(config, days);
+
+  return [
+    ...listJumaWarnings(config, days),
+    ...listShiftedMonthNotes(config),
+    `The configuration of ${config.name} is valid. Checked the times from ${range.first} to ${range.last}.`,
+  ];
+}

@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod/v3';
+
+import { createField } from '@/lib/config/fields';
+import { parseConfigFile } from '@/lib/config/parseConfigFile';
+import {
+  MOSQUE_FILE_NAME,
+  type MosqueConfig,
+  parseMosqueConfig,
+  TIMETABLE_FILE_NAME,
+} from '@/lib/config/parseMosqueConfig';
+import { timetableDaySchema } from '@/lib/prayer/timetable';
+import { isIsoDate } from '@/lib/time/isoDate';
+
+import { loadJsonFile } from './files';
+
+const timetableDaysSchema = z.record(
+  createField(z.string().refine(isIsoDate), 'a date as "YYYY-MM-DD"'),
+  timetableDaySchema,
+);
+
+/** Unlike the app, which validates a timetable day when it reads it, this validates every day. */
+export function loadConfig(configDirectory: string): MosqueConfig {
+  const timetablePath = path.join(configDirectory, TIMETABLE_FILE_NAME);
+  const config = parseMosqueConfig(
+    loadJsonFile(path.join(configDirectory, MOSQUE_FILE_NAME)),
+    existsSync(timetablePath) ? loadJsonFile(timetablePath) : undefined,
+  );
+  parseConfigFile(TIMETABLE_FILE_NAME, timetableDaysSchema, config.timetable);
+  return config;
+}
