@@ -1,0 +1,39 @@
+export const FONT_FAMILY = { regular: 'Cairo_400Regular', bold: 'Cairo_700Bold' } as const;
+
+interface TextVariantDefinition {
+  style: { fontFamily: string; fontSize: number; lineHeight: number };
+  /** Limits the system font scale for text that is large already or sits in a fixed grid. */
+  maxFontScale: number;
+}
+
+// Cairo's natural line box is 1.87 em. 1.6 em is denser and still holds Arabic descenders.
+const LINE_HEIGHT_EM = 1.6;
+
+function createVariant(
+  weight: keyof typeof FONT_FAMILY,
+  fontSize: number,
+  maxFontScale = 2,
+): TextVariantDefinition {
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
+  return { style: { fontFamily: FONT_FAMILY[weight], fontSize, lineHeight }, maxFontScale };
+}
+
+export const TEXT_VARIANTS = {
+  ringCount: createVariant('bold', 52, 1.1),
+  bearing: createVariant('bold', 48, 1.2),
+  headline: createVariant('bold', 30, 1.15),
+  title: createVariant('bold', 20, 1.4),
+  time: createVariant('bold', 17),
+  name: createVariant('bold', 16),
+  label: createVariant('bold', 15),
+  body: createVariant('regular', 15),
+  section: createVariant('bold', 14),
+  caption: createVariant('regular', 12),
+  badge: createVariant('bold', 12),
+  cell: createVariant('regular', 13, 1.2),
+  cellStrong: createVariant('bold', 13, 1.2),
+  cellCaption: createVariant('regular', 10, 1.15),
+  tab: createVariant('regular', 11, 1.3),
+};
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
