@@ -1,0 +1,81 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import { getLanguageDirection } from '@/lib/languages';
+import type { AppServices } from '@/services/AppServices';
+import type { ReminderResponse } from '@/services/ReminderScheduler';
+import { combineSubscriptions, type Unsubscribe } from '@/services/Unsubscribe';
+import { createStores, syncAllStores } from '@/stores/createStores';
+
+import { createLocalizerStore } from './createLocalizerStore';
+import { createReminderController, type ReminderController } from './createReminderController';
+import type { RuntimeDependencies } from './RuntimeDependencies';
+
+export interface AppRuntimeOptions {
+  config: MosqueConfig;
+  services: AppServices;
+  appVersion: string;
+}
+
+export interface AppRuntime extends RuntimeDependencies {
+  appVersion: string;
+  reminders: ReminderController;
+  /** The screen that a tapped notification asks for; the navigator resets it to null. */
+  requestedScreen: StoreApi<'Today' | 'Tracker' | null>;
+  /** Loads the stores that the first frame needs. Never rejects. */
+  loadSettings(): Promise<void>;
+  /** Starts the work that can wait until after the first frame. */
+  startJobs(): Unsubscribe;
+}
+
+export function createAppRuntime({ config, services, appVersion }: AppRuntimeOptions): AppRuntime {
+  const stores = createStores(services);
+  const localizerStore = createLocalizerStore(stores.preferences, config.timezone);
+  const dependencies = { config, services, stores, localizerStore };
+  const reminders = createReminderController(dependencies);
+  const requestedScreen: AppRuntime['requestedScreen'] = createStore<'Today' | 'Tracker' | null>(
+    () => null,
+  );
+
+  function applyLayoutDirection(): void {
+    const { data, isLoaded } = stores.preferences.getState();
+    if (isLoaded) services.deviceLocale.setLayoutDirection(getLanguageDirection(data.language));
+  }
+
+  async function handleLaunch(): Promise<void> {
+    applyLayoutDirection();
+    await syncAllStores(stores);
+    await reminders.syncReminders();
+  }
+
+  async function handleLifecycleChange(): Promise<void> {
+    // Retries failed reads and writes, also on leaving the foreground.
+    await syncAllStores(stores);
+    if (!services.lifecycle.isInForeground()) return;
+    await reminders.syncReminders();
+  }
+
+  function handleReminderResponse(_response: ReminderResponse): void {
+    requestedScreen.setState('Today');
+  }
+
+  async function loadSettings(): Promise<void> {
+    await Promise.all([stores.preferences.syncStorage(), stores.reminderSettings.syncStorage()]);
+  }
+
+  function startJobs(): Unsubscribe {
+    const subscriptions = [
+      services.lifecycle.subscribeToChanges(handleLifecycleChange),
+      services.reminderScheduler.subscribeToResponses(handleReminderResponse),
+      stores.preferences.subscribe(applyLayoutDirection),
+      localizerStore.subscribe(reminders.syncReminders),
+      stores.reminderSettings.subscribe(({ data }, { data: previousData }) => {
+        if (data !== previousData) void reminders.syncReminders();
+      }),
+    ];
+    void handleLaunch();
+    return combineSubscriptions(subscriptions);
+  }
+
+  return { ...dependencies, appVersion, reminders, requestedScreen, loadSettings, startJobs };
+}

@@ -1,0 +1,18 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clock } from './Clock';
+import type { DeviceLocale } from './DeviceLocale';
+import type { HapticFeedback } from './HapticFeedback';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { LinkOpener } from './LinkOpener';
+import type { ReminderScheduler } from './ReminderScheduler';
+
+/** Everything that the app needs from the phone. An entry point supplies the implementations. */
+export interface AppServices {
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  storage: KeyValueStorage;
+  deviceLocale: DeviceLocale;
+  haptics: HapticFeedback;
+  linkOpener: LinkOpener;
+  reminderScheduler: ReminderScheduler;
+}

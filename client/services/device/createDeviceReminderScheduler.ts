@@ -1,0 +1,129 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { z } from 'zod/v3';
+
+import { OBLIGATORY_PRAYERS } from '@/lib/prayer/prayerKeys';
+import { isIsoDate } from '@/lib/time/isoDate';
+import type {
+  NotificationLabels,
+  NotificationPermission,
+  ReminderNotification,
+  ReminderResponse,
+  ReminderScheduler,
+} from '@/services/ReminderScheduler';
+import type { Unsubscribe } from '@/services/Unsubscribe';
+
+const PRAYER_CHANNEL_ID = 'prayer';
+const JUMA_CHANNEL_ID = 'juma';
+const PRAYER_START_CATEGORY_ID = 'prayerStart';
+const PRAYED_ACTION_ID = 'prayed';
+
+const prayedTargetSchema = z.object({
+  prayer: z.enum(OBLIGATORY_PRAYERS),
+  date: z.string().refine(isIsoDate),
+});
+
+// Reads status, because on Android 13+ granted stays true while notifications are switched off.
+async function getPermission(): Promise<NotificationPermission> {
+  return (await Notifications.getPermissionsAsync()).status;
+}
+
+async function requestPermission(): Promise<NotificationPermission> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return !granted && canAskAgain ? (await Notifications.requestPermissionsAsync()).status : status;
+}
+
+async function registerLabels(labels: NotificationLabels): Promise<void> {
+  if (Platform.OS === 'android') {
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(PRAYER_CHANNEL_ID, {
+      name: labels.prayerChannel,
+      importance,
+    });
+    await Notifications.setNotificationChannelAsync(JUMA_CHANNEL_ID, {
+      name: labels.jumaChannel,
+      importance,
+    });
+  }
+  // The action must open the app, because the app registers no background task.
+  await Notifications.setNotificationCategoryAsync(PRAYER_START_CATEGORY_ID, [
+    {
+      identifier: PRAYED_ACTION_ID,
+      buttonTitle: labels.prayedAction,
+      options: { opensAppToForeground: true },
+    },
+  ]);
+}
+
+async function scheduleNotification(notification: ReminderNotification): Promise<void> {
+  const { notificationId, subject, title, body, fireAt, prayedTarget } = notification;
+  await Notifications.scheduleNotificationAsync({
+    identifier: notificationId,
+    content: {
+      title,
+      body,
+      sound: true,
+      // iOS would otherwise hold the reminder for the scheduled summary.
+      interruptionLevel: 'timeSensitive',
+      ...(prayedTarget && {
+        categoryIdentifier: PRAYER_START_CATEGORY_ID,
+        data: { ...prayedTarget },
+      }),
+    },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: fireAt,
+      channelId: subject === 'juma' ? JUMA_CHANNEL_ID : PRAYER_CHANNEL_ID,
+      // Some Android vendors defer every other kind of exact alarm by minutes.
+      delivery: 'alarmClock',
+    },
+  });
+}
+
+function parseResponse({
+  actionIdentifier,
+  notification,
+}: Notifications.NotificationResponse): ReminderResponse {
+  const prayedTarget = prayedTargetSchema.safeParse(notification.request.content.data).data;
+  return actionIdentifier === PRAYED_ACTION_ID && prayedTarget
+    ? { action: 'prayed', ...prayedTarget }
+    : { action: 'open' };
+}
+
+function subscribeToResponses(listener: (response: ReminderResponse) => void): Unsubscribe {
+  function handleResponse(response: Notifications.NotificationResponse): void {
+    Notifications.clearLastNotificationResponse();
+    listener(parseResponse(response));
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+export function createDeviceReminderScheduler(): ReminderScheduler {
+  // Without a handler, a notification that arrives in the foreground is not shown.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission,
+    requestPermission,
+    hasExactAlarmPermission: async () =>
+      (await Notifications.getExactAlarmPermissionsAsync()).granted,
+    async requestExactAlarmPermission() {
+      await Notifications.requestExactAlarmPermissionsAsync();
+    },
+    registerLabels,
+    schedule: scheduleNotification,
+    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    subscribeToResponses,
+  };
+}

@@ -1,0 +1,12 @@
+import { AppState } from 'react-native';
+
+import type { AppLifecycle } from '@/services/AppLifecycle';
+
+export const deviceLifecycle: AppLifecycle = {
+  // The screen is still visible in iOS's "inactive" state, for example under a permission prompt.
+  isInForeground: () => AppState.currentState !== 'background',
+  subscribeToChanges(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '@/services/Unsubscribe';
+
+export class Emitter<Value = void> {
+  readonly listeners = new Set<(value: Value) => void>();
+
+  addListener(listener: (value: Value) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emitValue(value: Value): void {
+    [...this.listeners].forEach((listener) => listener(value));
+  }
+}

@@ -1,0 +1,75 @@
+import type { Clock } from '@/services/Clock';
+import type {
+  NotificationLabels,
+  NotificationPermission,
+  ReminderNotification,
+  ReminderResponse,
+  ReminderScheduler,
+} from '@/services/ReminderScheduler';
+import type { Unsubscribe } from '@/services/Unsubscribe';
+
+import { Emitter } from './Emitter';
+
+export class FakeReminderScheduler implements ReminderScheduler {
+  permission: NotificationPermission = 'undetermined';
+  promptAnswer: NotificationPermission = 'granted';
+  promptCount = 0;
+  hasExactAlarms = true;
+  labels: NotificationLabels | null = null;
+  /** Delivered on each subscription, as when Android restores the intent that launched the app. */
+  launchResponse: ReminderResponse | null = null;
+  readonly responses = new Emitter<ReminderResponse>();
+  private readonly notifications = new Map<string, ReminderNotification>();
+
+  constructor(private readonly clock: Clock) {}
+
+  /** Returns the notifications that have not fired yet, sorted by fireAt. */
+  listPending(): ReminderNotification[] {
+    return [...this.notifications.values()]
+      .filter(({ fireAt }) => fireAt > this.clock.getNow())
+      .sort((left, right) => left.fireAt.getTime() - right.fireAt.getTime());
+  }
+
+  async getPermission(): Promise<NotificationPermission> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<NotificationPermission> {
+    if (this.permission === 'undetermined') {
+      this.promptCount += 1;
+      this.permission = this.promptAnswer;
+    }
+    return this.permission;
+  }
+
+  async hasExactAlarmPermission(): Promise<boolean> {
+    return this.hasExactAlarms;
+  }
+
+  async requestExactAlarmPermission(): Promise<void> {
+    this.hasExactAlarms = true;
+  }
+
+  async registerLabels(labels: NotificationLabels): Promise<void> {
+    this.labels = labels;
+  }
+
+  async schedule(notification: ReminderNotification): Promise<void> {
+    // iOS rejects a trigger date in the past.
+    if (notification.fireAt <= this.clock.getNow()) {
+      throw new RangeError(
+        `fireAt must be after now, received ${notification.fireAt.toISOString()}`,
+      );
+    }
+    this.notifications.set(notification.notificationId, notification);
+  }
+
+  async cancelAll(): Promise<void> {
+    this.notifications.clear();
+  }
+
+  subscribeToResponses(listener: (response: ReminderResponse) => void): Unsubscribe {
+    if (this.launchResponse) listener(this.launchResponse);
+    return this.responses.addListener(listener);
+  }
+}

@@ -1,0 +1,25 @@
+import type { AppServices } from '@/services/AppServices';
+
+import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeClock } from './FakeClock';
+import { FakeDeviceLocale } from './FakeDeviceLocale';
+import { FakeKeyValueStorage } from './FakeKeyValueStorage';
+import { FakeHapticFeedback } from '../../dev/fakes/FakeHapticFeedback';
+import { FakeLinkOpener } from '../../dev/fakes/FakeLinkOpener';
+import { FakeReminderScheduler } from '../../dev/fakes/FakeReminderScheduler';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** The default now is a Thursday morning in Berlin. */
+export function createFakeServices(now = '2027-01-07T10:00:00+01:00') {
+  const clock = new FakeClock(now);
+  return {
+    clock,
+    lifecycle: new FakeAppLifecycle(),
+    storage: new FakeKeyValueStorage(),
+    deviceLocale: new FakeDeviceLocale(),
+    haptics: new FakeHapticFeedback(),
+    linkOpener: new FakeLinkOpener(),
+    reminderScheduler: new FakeReminderScheduler(clock),
+  } satisfies AppServices;
+}
