@@ -1,0 +1,21 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { IsoDate } from '@/lib/time/isoDate';
+import type { DateSelection } from '@/screens/today/useViewedDate';
+
+export type ScreenRoutes = {
+  Today: DateSelection | undefined;
+  MonthTable: { date: IsoDate };
+  More: undefined;
+  AppInfo: undefined;
+};
+
+export type TabName = 'today' | 'more';
+export type TabRoutes = Record<TabName, NavigatorScreenParams<ScreenRoutes> | undefined>;
+
+// Types useNavigation in the screens, which must not import this directory.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends ScreenRoutes, TabRoutes {}
+  }
+}

@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { AppInfoScreen } from '@/screens/more/AppInfoScreen';
+import { MoreTabScreen } from '@/screens/more/MoreTabScreen';
+import { MonthTableScreen } from '@/screens/today/MonthTableScreen';
+import { TodayScreen } from '@/screens/today/TodayScreen';
+
+import type { ScreenRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<ScreenRoutes>();
+
+function TabStack({ children }: { children: ReactNode }): ReactNode {
+  const animation = useIsMotionReduced() ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>{children}</Stack.Navigator>
+  );
+}
+
+export function TodayTab(): ReactNode {
+  return (
+    <TabStack>
+      <Stack.Screen name="Today" component={TodayScreen} />
+      <Stack.Screen name="MonthTable" getComponent={() => MonthTableScreen} />
+    </TabStack>
+  );
+}
+
+export function MoreTab(): ReactNode {
+  return (
+    <TabStack>
+      <Stack.Screen name="More" component={MoreTabScreen} />
+      <Stack.Screen name="AppInfo" component={AppInfoScreen} />
+    </TabStack>
+  );
+}

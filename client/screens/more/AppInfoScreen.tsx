@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { LinkItem } from '@/components/LinkItem';
+import { ListGroup } from '@/components/ListGroup';
+import { ListItem } from '@/components/ListItem';
+import { PinnedNotice } from '@/components/PinnedNotice';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScrollContent } from '@/components/ScrollContent';
+import { useHandoff } from '@/hooks/useHandoff';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useLocalizer } from '@/i18n/localizerContext';
+import { SPACING } from '@/theme/metrics';
+
+import { describeTimeSources } from './describeTimeSources';
+import { IdentityBanner } from './IdentityBanner';
+
+const CREDITS = [
+  { role: 'times', icon: 'sunny-outline', sources: 'Adhan, Batoul Apps (MIT); SunCalc (BSD)' },
+  {
+    role: 'hijri',
+    icon: 'moon-outline',
+    sources: 'Umm al-Qura; Adobe Internationalized (Apache 2.0)',
+  },
+  {
+    role: 'magneticField',
+    icon: 'magnet-outline',
+    sources: 'World Magnetic Model 2025, NOAA & British Geological Survey',
+  },
+  { role: 'towns', icon: 'earth-outline', sources: 'GeoNames, geonames.org (CC BY 4.0)' },
+  {
+    role: 'postalCodes',
+    icon: 'mail-outline',
+    sources: 'OpenGeoDB / zip-to-city; Österreichische Post / plz-ort; js-swiss-cantons (MIT)',
+  },
+  { role: 'fonts', icon: 'text-outline', sources: 'Cairo (SIL OFL 1.1); Ionicons (MIT)' },
+] as const;
+
+export function AppInfoScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { config, appVersion } = useRuntime();
+  const localizer = useLocalizer();
+  const { t, isolateText } = localizer;
+  const { failureNotice, openLink } = useHandoff();
+  return (
+    <ScreenFrame title={t('about.title')} onBack={navigation.goBack}>
+      <ScrollContent>
+        <IdentityBanner
+          title={t('common.appName')}
+          subtitle={t('about.version', { version: appVersion })}
+        />
+        <ListGroup title={t('about.mosque')}>
+          <LinkItem
+            icon="location-outline"
+            label={isolateText(config.name)}
+            subtitle={isolateText(config.address)}
+            onPress={() => openLink({ kind: 'maps', value: config.address })}
+          />
+        </ListGroup>
+        <ParagraphGroup
+          title={t('about.times')}
+          paragraphs={describeTimeSources(config, localizer)}
+        />
+        <ParagraphGroup title={t('about.privacy')} paragraphs={[t('about.privacyStatement')]} />
+        <ListGroup title={t('about.credits')}>
+          {CREDITS.map(({ role, icon, sources }) => (
+            <ListItem
+              key={role}
+              icon={icon}
+              label={t(`about.creditRoles.${role}`)}
+              subtitle={isolateText(sources)}
+            />
+          ))}
+        </ListGroup>
+      </ScrollContent>
+      <PinnedNotice notice={failureNotice} />
+    </ScreenFrame>
+  );
+}
+
+function ParagraphGroup({ title, paragraphs }: { title: string; paragraphs: string[] }): ReactNode {
+  return (
+    <ListGroup title={title}>
+      <View style={styles.paragraphs}>
+        {paragraphs.map((paragraph) => (
+          <AppText key={paragraph}>{paragraph}</AppText>
+        ))}
+      </View>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  paragraphs: { gap: SPACING.sm, paddingVertical: SPACING.md },
+});

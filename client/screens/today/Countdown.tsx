@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useLocalizer } from '@/i18n/localizerContext';
+import { countUnitsUntil, SECOND_MS, splitSeconds } from '@/lib/time/durations';
+import { padNumber } from '@/lib/time/isoDate';
+import { LEFT_TO_RIGHT, RADIUS, SPACING } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+
+const UNITS = ['hours', 'minutes', 'seconds'] as const;
+// Cairo's Arabic-Indic digits differ in width, so the boxes have a fixed one.
+const BOX_WIDTH = 44;
+const SEPARATOR_WIDTH = 12;
+
+interface Props {
+  target: Date;
+}
+
+export function Countdown({ target }: Props): ReactNode {
+  const { t } = useLocalizer();
+  const now = useCurrentTime(SECOND_MS);
+  const { hours, minutes, seconds } = splitSeconds(countUnitsUntil(target, now, SECOND_MS));
+
+  // The label omits the seconds and is no live region, so it never interrupts a screen reader.
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={t('today.timeLeft', { hours, minutes })}
+      style={LEFT_TO_RIGHT}
+    >
+      <View aria-hidden style={styles.boxes}>
+        <DigitBox value={hours} />
+        <Separator />
+        <DigitBox value={minutes} />
+        <Separator />
+        <DigitBox value={seconds} />
+      </View>
+      <UnitLabels />
+    </View>
+  );
+}
+
+function DigitBox({ value }: { value: number }): ReactNode {
+  const palette = usePalette();
+  const { formatDigits } = useLocalizer();
+  return (
+    <AppText
+      variant="title"
+      isCentered
+      style={[styles.box, { backgroundColor: palette.greenTint }]}
+    >
+      {formatDigits(padNumber(value))}
+    </AppText>
+  );
+}
+
+function Separator(): ReactNode {
+  return (
+    <AppText variant="title" color="secondaryText" isCentered style={styles.separator}>
+      :
+    </AppText>
+  );
+}
+
+function UnitLabels(): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <View aria-hidden style={styles.labels}>
+      {UNITS.map((unit) => (
+        <AppText
+          key={unit}
+          variant="cellCaption"
+          color="secondaryText"
+          isCentered
+          style={styles.label}
+        >
+          {t(`today.${unit}`)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { flexDirection: 'row', marginTop: SPACING.xs },
+  box: { width: BOX_WIDTH, borderRadius: RADIUS.box, overflow: 'hidden' },
+  separator: { width: SEPARATOR_WIDTH },
+  labels: { flexDirection: 'row', gap: SEPARATOR_WIDTH },
+  label: { width: BOX_WIDTH },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GroupTitle } from '@/components/GroupTitle';
+import { LinkItem } from '@/components/LinkItem';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
+import { useLocalizer } from '@/i18n/localizerContext';
+import { HOLIDAYS_PER_YEAR, listHolidays } from '@/lib/hijri/holidays';
+import type { DateRange, IsoDate } from '@/lib/time/isoDate';
+
+interface Props {
+  range: DateRange;
+  onSelect: (date: IsoDate) => void;
+}
+
+export function HolidayShortcuts({ range, onSelect }: Props): ReactNode {
+  const { t, formatDate } = useLocalizer();
+  const holidays = listHolidays(useHijriCalendar(), range).slice(0, HOLIDAYS_PER_YEAR);
+  return (
+    <View>
+      <GroupTitle title={t('month.upcomingHolidays')} />
+      {holidays.map(({ holiday, date }) => (
+        <LinkItem
+          key={date}
+          icon="moon-outline"
+          label={t(`holidays.${holiday}.name`)}
+          subtitle={formatDate(date, 'longDate')}
+          onPress={() => onSelect(date)}
+        />
+      ))}
+    </View>
+  );
+}

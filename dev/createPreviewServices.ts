@@ -1,0 +1,44 @@
+import type { AppServices } from '@/services/AppServices';
+import { createDeviceClock } from '@/services/device/createDeviceClock';
+import { deviceLifecycle } from '@/services/device/deviceLifecycle';
+import { deviceStorage } from '@/services/device/deviceStorage';
+import type { NotificationPermission } from '@/services/ReminderScheduler';
+
+import { createBrowserLocale } from './fakes/createBrowserLocale';
+import { FakeHapticFeedback } from './fakes/FakeHapticFeedback';
+import { FakeLinkOpener } from './fakes/FakeLinkOpener';
+import { FakeReminderScheduler } from './fakes/FakeReminderScheduler';
+import { showHandoffToast } from './showHandoffToast';
+
+function parseClockOffsetMs(now: string | null): number {
+  if (now === null) return 0;
+  // A query string decodes the "+" of a UTC offset as a space.
+  const epochMs = Date.parse(now.replace(' ', '+'));
+  if (Number.isNaN(epochMs)) throw new Error(`now must be an ISO datetime, received "${now}"`);
+  return epochMs - Date.now();
+}
+
+function parsePermission(notifications: string | null): NotificationPermission {
+  if (notifications === 'granted' || notifications === 'denied') return notifications;
+  // The fake grants every request, and a phone remembers a grant across launches.
+  const wasAsked = localStorage.getItem('munara.preferences')?.includes('"permissionAsked":true');
+  return wasAsked ? 'granted' : 'undetermined';
+}
+
+/** docs/development.md lists the query parameters. */
+export function createPreviewServices(query: URLSearchParams): AppServices {
+  const clock = createDeviceClock(parseClockOffsetMs(query.get('now')));
+
+  const reminderScheduler = new FakeReminderScheduler(clock);
+  reminderScheduler.permission = parsePermission(query.get('notifications'));
+
+  return {
+    clock,
+    lifecycle: deviceLifecycle,
+    storage: deviceStorage,
+    deviceLocale: createBrowserLocale(query.get('deviceLanguage') ?? navigator.language),
+    haptics: new FakeHapticFeedback(),
+    linkOpener: new FakeLinkOpener(showHandoffToast),
+    reminderScheduler,
+  };
+}

@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { App } from '@/App';
+import { parseMosqueConfig } from '@/lib/config/parseMosqueConfig';
+import { createAppRuntime } from '@/runtime/createAppRuntime';
+
+import appJson from '../app.json';
+import { createPreviewServices } from './createPreviewServices';
+import mosqueJson from '../config/mosque.json';
+import timetableJson from '../config/timetable.json';
+
+const config = parseMosqueConfig(mosqueJson, timetableJson);
+const services = createPreviewServices(new URLSearchParams(window.location.search));
+const runtime = createAppRuntime({ config, services, appVersion: appJson.expo.version });
+
+// Lets a developer inspect the fakes in the browser console.
+Object.assign(window, { munara: runtime });
+
+// I18nManager has no effect in a browser. Sheets render outside the root view, so the document
+// needs the direction as well.
+const directionProps = { dir: services.deviceLocale.getLayoutDirection() };
+Object.assign(document.documentElement, directionProps);
+
+function PreviewApp(): ReactNode {
+  return (
+    <View {...directionProps} style={styles.root}>
+      <App runtime={runtime} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
+
+registerRootComponent(PreviewApp);

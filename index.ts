@@ -1,0 +1,27 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { createElement, type ReactNode } from 'react';
+
+import { App } from '@/App';
+import { parseMosqueConfig } from '@/lib/config/parseMosqueConfig';
+import { createAppRuntime } from '@/runtime/createAppRuntime';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+
+import appJson from './app.json';
+import mosqueJson from './config/mosque.json';
+import timetableJson from './config/timetable.json';
+
+void SplashScreen.preventAutoHideAsync();
+
+const config = parseMosqueConfig(mosqueJson, timetableJson);
+const runtime = createAppRuntime({
+  config,
+  services: createDeviceServices(),
+  appVersion: appJson.expo.version,
+});
+
+function PhoneApp(): ReactNode {
+  return createElement(App, { runtime, onReady: SplashScreen.hide });
+}
+
+registerRootComponent(PhoneApp);

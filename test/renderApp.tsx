@@ -1,0 +1,56 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { createAppRuntime } from '@/runtime/createAppRuntime';
+import { updateFields } from '@/stores/createPersistedStore';
+
+import { createTestConfig } from './createTestConfig';
+import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { flushPromises } from './launchRuntime';
+
+/** Runs action, then lets the app finish the work that it caused. */
+export async function runAndSettle(action: () => unknown = () => undefined) {
+  await act(async () => {
+    await action();
+    await flushPromises();
+  });
+}
+
+/** Renders the whole app on fakes. By default the first launch's language sheet is skipped. */
+export async function renderApp({
+  now = undefined as string | undefined,
+  services = createFakeServices(now),
+  config = createTestConfig(),
+  preferences = {},
+  skipsLanguageSheet = true,
+} = {}) {
+  const runtime = createAppRuntime({ config, services, appVersion: '1.2.3' });
+  if (skipsLanguageSheet) {
+    await updateFields(runtime.stores.preferences, { isLanguageConfirmed: true, ...preferences });
+  }
+  await render(<App runtime={runtime} />);
+  await runAndSettle();
+  return services;
+}
+
+/** Starts a new process on the same phone. */
+export async function restartApp(services: FakeServices) {
+  await screen.unmount();
+  await renderApp({ services, skipsLanguageSheet: false });
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await runAndSettle();
+}
+
+export function advanceClock(services: FakeServices, now: string) {
+  return runAndSettle(() => services.clock.setNow(now));
+}
+
+/** Leaves the app, runs action and returns to the app. */
+export async function runInBackground(services: FakeServices, action: () => unknown) {
+  await runAndSettle(() => services.lifecycle.enterState('background'));
+  await runAndSettle(action);
+  await runAndSettle(() => services.lifecycle.enterState('foreground'));
+}
