@@ -14,7 +14,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { MoreTab, TodayTab } from './tabStacks';
+import { MoreTab, TodayTab, TrackerTab } from './tabStacks';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -35,7 +35,7 @@ export function AppNavigator(): ReactNode {
 
   useEffect(() => {
     if (screen === null) return;
-    navigationRef.navigate('today', { screen: 'Today', pop: true });
+    navigationRef.navigate(screen === 'Today' ? 'today' : 'tracker', { screen, pop: true });
     requestedScreen.setState(null);
   }, [navigationRef, requestedScreen, screen]);
 
@@ -48,6 +48,7 @@ export function AppNavigator(): ReactNode {
     >
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         <Tabs.Screen name="today" component={TodayTab} />
+        <Tabs.Screen name="tracker" component={TrackerTab} />
         <Tabs.Screen name="more" component={MoreTab} />
       </Tabs.Navigator>
       {isLanguageSheetOpen && <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />}

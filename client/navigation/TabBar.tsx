@@ -15,6 +15,7 @@ import type { TabName } from './routes';
 
 const TAB_ICONS: Record<TabName, IconName> = {
   today: 'moon-outline',
+  tracker: 'checkmark-circle-outline',
   more: 'ellipsis-horizontal',
 };
 

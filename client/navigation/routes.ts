@@ -6,11 +6,13 @@ import type { DateSelection } from '@/screens/today/useViewedDate';
 export type ScreenRoutes = {
   Today: DateSelection | undefined;
   MonthTable: { date: IsoDate };
+  Tracker: undefined;
+  TrackerDay: { date: IsoDate };
   More: undefined;
   AppInfo: undefined;
 };
 
-export type TabName = 'today' | 'more';
+export type TabName = 'today' | 'tracker' | 'more';
 export type TabRoutes = Record<TabName, NavigatorScreenParams<ScreenRoutes> | undefined>;
 
 // Types useNavigation in the screens, which must not import this directory.

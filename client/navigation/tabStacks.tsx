@@ -6,6 +6,8 @@ import { AppInfoScreen } from '@/screens/more/AppInfoScreen';
 import { MoreTabScreen } from '@/screens/more/MoreTabScreen';
 import { MonthTableScreen } from '@/screens/today/MonthTableScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
+import { TrackerDayScreen } from '@/screens/tracker/TrackerDayScreen';
+import { TrackerScreen } from '@/screens/tracker/TrackerScreen';
 
 import type { ScreenRoutes } from './routes';
 
@@ -23,6 +25,15 @@ export function TodayTab(): ReactNode {
     <TabStack>
       <Stack.Screen name="Today" component={TodayScreen} />
       <Stack.Screen name="MonthTable" getComponent={() => MonthTableScreen} />
+    </TabStack>
+  );
+}
+
+export function TrackerTab(): ReactNode {
+  return (
+    <TabStack>
+      <Stack.Screen name="Tracker" component={TrackerScreen} />
+      <Stack.Screen name="TrackerDay" component={TrackerDayScreen} />
     </TabStack>
   );
 }

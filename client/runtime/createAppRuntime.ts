@@ -11,6 +11,8 @@ import { createLocalizerStore } from './createLocalizerStore';
 import { createReminderController, type ReminderController } from './createReminderController';
 import type { RuntimeDependencies } from './RuntimeDependencies';
 
+type RequestedScreen = 'Today' | 'Tracker' | null;
+
 export interface AppRuntimeOptions {
   config: MosqueConfig;
   services: AppServices;
@@ -21,7 +23,7 @@ export interface AppRuntime extends RuntimeDependencies {
   appVersion: string;
   reminders: ReminderController;
   /** The screen that a tapped notification asks for; the navigator resets it to null. */
-  requestedScreen: StoreApi<'Today' | 'Tracker' | null>;
+  requestedScreen: StoreApi<RequestedScreen>;
   /** Loads the stores that the first frame needs. Never rejects. */
   loadSettings(): Promise<void>;
   /** Starts the work that can wait until after the first frame. */
@@ -29,13 +31,11 @@ export interface AppRuntime extends RuntimeDependencies {
 }
 
 export function createAppRuntime({ config, services, appVersion }: AppRuntimeOptions): AppRuntime {
-  const stores = createStores(services);
+  const stores = createStores(services, config);
   const localizerStore = createLocalizerStore(stores.preferences, config.timezone);
   const dependencies = { config, services, stores, localizerStore };
   const reminders = createReminderController(dependencies);
-  const requestedScreen: AppRuntime['requestedScreen'] = createStore<'Today' | 'Tracker' | null>(
-    () => null,
-  );
+  const requestedScreen = createStore<RequestedScreen>(() => null);
 
   function applyLayoutDirection(): void {
     const { data, isLoaded } = stores.preferences.getState();
@@ -45,7 +45,7 @@ export function createAppRuntime({ config, services, appVersion }: AppRuntimeOpt
   async function handleLaunch(): Promise<void> {
     applyLayoutDirection();
     await syncAllStores(stores);
-    await reminders.syncReminders();
+    await Promise.all([reminders.syncReminders(), stores.prayerLogs.pruneOldEntries()]);
   }
 
   async function handleLifecycleChange(): Promise<void> {
@@ -55,8 +55,9 @@ export function createAppRuntime({ config, services, appVersion }: AppRuntimeOpt
     await reminders.syncReminders();
   }
 
-  function handleReminderResponse(_response: ReminderResponse): void {
-    requestedScreen.setState('Today');
+  function handleReminderResponse(response: ReminderResponse): void {
+    if (response.action === 'prayed') void stores.prayerLogs.applyPrayedAction(response);
+    requestedScreen.setState(response.action === 'prayed' ? 'Tracker' : 'Today');
   }
 
   async function loadSettings(): Promise<void> {

@@ -1,13 +1,10 @@
 import { createFakeServices } from '@test/fakes/createFakeServices';
-
-import { createStores, syncAllStores } from './createStores';
+import { launchRuntime } from '@test/launchRuntime';
 
 async function loadStoresWith(key, data) {
   const services = createFakeServices();
   services.storage.setData(key, data);
-  const stores = createStores(services);
-  await syncAllStores(stores);
-  return stores;
+  return (await launchRuntime(services)).stores;
 }
 
 test('an invalid preference is reset, and the others are kept', async () => {

@@ -1,20 +1,27 @@
+import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
 import { getDefaultLanguage } from '@/lib/languages';
 import type { ReminderSettings } from '@/lib/reminders/reminderSettings';
 import type { AppServices } from '@/services/AppServices';
 
 import type { LoadableStore, PersistedStore, StorageFault } from './createPersistedStore';
+import { createPrayerLogStore, type PrayerLogStore } from './createPrayerLogStore';
 import { createPreferencesStore, type Preferences } from './createPreferencesStore';
 import { createReminderSettingsStore } from './createReminderSettingsStore';
 
 export interface Stores {
   preferences: PersistedStore<Preferences>;
   reminderSettings: PersistedStore<ReminderSettings>;
+  prayerLogs: PrayerLogStore;
 }
 
-export function createStores({ storage, deviceLocale }: AppServices): Stores {
+export function createStores(
+  { storage, clock, deviceLocale }: AppServices,
+  config: MosqueConfig,
+): Stores {
   return {
     preferences: createPreferencesStore(storage, getDefaultLanguage(deviceLocale.getLanguageTag())),
     reminderSettings: createReminderSettingsStore(storage),
+    prayerLogs: createPrayerLogStore(storage, clock, config),
   };
 }
 

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import { Surface } from '@/components/Surface';
+import { joinLabel } from '@/i18n/joinText';
+import { useLocalizer } from '@/i18n/localizerContext';
+import type { TrackerStatistics } from '@/lib/tracker/calculateStatistics';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+interface Props {
+  statistics: TrackerStatistics;
+}
+
+export function StatisticTiles({ statistics }: Props): ReactNode {
+  const { t, formatNumber } = useLocalizer();
+  const tiles = [
+    {
+      icon: 'leaf-outline',
+      label: t('tracker.currentStreak'),
+      value: t('tracker.days', { count: statistics.currentStreakDays }),
+    },
+    {
+      icon: 'star-outline',
+      label: t('tracker.longestStreak'),
+      value: t('tracker.days', { count: statistics.longestStreakDays }),
+    },
+    {
+      icon: 'checkmark-done-outline',
+      label: t('tracker.completeDays'),
+      value: formatNumber(statistics.completeDayCount),
+    },
+    {
+      icon: 'moon-outline',
+      label: t('tracker.loggedPrayers'),
+      value: formatNumber(statistics.loggedPrayerCount),
+    },
+  ] as const;
+
+  return (
+    <View style={styles.grid}>
+      {tiles.map(({ icon, label, value }) => (
+        <Surface
+          key={icon}
+          accessible
+          role="group"
+          aria-label={joinLabel([label, value])}
+          style={styles.tile}
+        >
+          <IconTile icon={icon} size={40} isRound />
+          <AppText variant="title">{value}</AppText>
+          <AppText variant="caption" color="secondaryText" isCentered>
+            {label}
+          </AppText>
+        </Surface>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  tile: {
+    flexGrow: 1,
+    minWidth: '47%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.statistic,
+  },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { ListGroup } from '@/components/ListGroup';
+import { StatusMessage } from '@/components/StatusMessage';
+import { TextButton } from '@/components/TextButton';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useLocalizer } from '@/i18n/localizerContext';
+import type { PrayerPeriod } from '@/lib/prayer/prayerPeriod';
+import { addDays, type IsoDate, listDates } from '@/lib/time/isoDate';
+import { calculateStatistics } from '@/lib/tracker/calculateStatistics';
+import { getPrayerLog, getRecentRange, HISTORY_DAYS } from '@/lib/tracker/prayerLogs';
+
+import { HistoryRow } from './HistoryRow';
+import { PrayerRates } from './PrayerRates';
+import { StatisticTiles } from './StatisticTiles';
+
+interface Props {
+  period: PrayerPeriod;
+}
+
+export function TrackerSummary({ period }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useLocalizer();
+  const { data: logs, isLoaded, fault } = useStore(useRuntime().stores.prayerLogs);
+  if (!isLoaded)
+    return fault === null && <StatusMessage icon="spinner" title={t('tracker.loading')} />;
+
+  const statistics = calculateStatistics(logs, period);
+  const historyDates = listDates(getRecentRange(period.today, HISTORY_DAYS)).reverse();
+  const openDay = (date: IsoDate): void => navigation.navigate('TrackerDay', { date });
+  const hasHistory =
+    statistics !== null || historyDates.some((date) => getPrayerLog(logs, date).isExcused);
+
+  return (
+    <>
+      {statistics ? (
+        <>
+          <StatisticTiles statistics={statistics} />
+          <PrayerRates rates={statistics.rates} />
+        </>
+      ) : (
+        <StatusMessage
+          icon="checkmark-done-outline"
+          title={t('tracker.emptyTitle')}
+          message={t('tracker.emptyMessage')}
+        >
+          <TextButton
+            label={t('tracker.logYesterday')}
+            appearance="secondary"
+            onPress={() => openDay(addDays(period.today, -1))}
+          />
+        </StatusMessage>
+      )}
+      {hasHistory && (
+        <ListGroup title={t('tracker.history')}>
+          {historyDates.map((date) => (
+            <HistoryRow key={date} date={date} isToday={date === period.today} onOpen={openDay} />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}
