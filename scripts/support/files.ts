@@ -40,3 +40,9 @@ export function saveFile(filePath: string, content: string): void {
     throw new InputError(`${filePath}: cannot write the file: ${getErrorMessage(error)}`);
   }
 }
+
+/** Formats a JSON object with one entry per line, which keeps the diff of a table readable. */
+export function formatJsonEntries(entries: [string, unknown][]): string {
+  const lines = entries.map(([key, value]) => `  ${JSON.stringify(key)}: ${JSON.stringify(value)}`);
+  return `{\n${lines.join(',\n')}\n}`;
+}

@@ -35,3 +35,9 @@ export function splitSeconds(totalSeconds: number): DurationParts {
     seconds: totalSeconds % 60,
   };
 }
+
+/** False for an isoDateTime after now, whose age is unknown because the clock was set back. */
+export function isYoungerThan(isoDateTime: string, maxAgeMs: number, now: Date): boolean {
+  const ageMs = now.getTime() - Date.parse(isoDateTime);
+  return ageMs >= 0 && ageMs < maxAgeMs;
+}

@@ -1,0 +1,77 @@
+import { groupByKey } from '@/lib/collections';
+import type { Coordinates } from '@/lib/coordinates';
+import type { PostalCountry } from '@/lib/places/places';
+import { createSearchKey } from '@/lib/places/townIndex';
+
+import type { GazetteerPlace } from './gazetteer';
+import { calculateNeighbourDistanceKm, findPositionFault, listNeighbours } from './positionChecks';
+import type { PostalRecord } from './postalSources';
+
+export interface LocatedRecord extends PostalRecord {
+  coordinates: Coordinates;
+  method: 'source coordinates' | 'place name' | 'neighbouring code';
+}
+
+// A place that shares only the first words of a name must be this close to the neighbouring codes.
+const MAX_PARTIAL_MATCH_KM = 20;
+
+/** Returns the keys of "Haid bei Ansfelden", "Haid bei" and "Haid", the most specific first. */
+function listNameKeys(name: string): string[] {
+  const words = createSearchKey(name).split(' ');
+  return words.map((_, index) => words.slice(0, words.length - index).join(' '));
+}
+
+function hasSameName({ label }: PostalRecord, { name, alternateNames }: GazetteerPlace): boolean {
+  return createSearchKey(label) === createSearchKey(name) || alternateNames.includes(label);
+}
+
+function createPlaceFinder(places: GazetteerPlace[]): (record: PostalRecord) => GazetteerPlace[] {
+  const namedPlaces = places.flatMap((place) =>
+    [...new Set([place.name, ...place.alternateNames].map(createSearchKey))].map((key) => ({ key, place })),
+  );
+  const placesByKey = groupByKey(namedPlaces, ({ key }) => key);
+
+  return ({ label, municipality = label, canton }) =>
+    [...listNameKeys(label), ...listNameKeys(municipality)]
+      .map((key) => (placesByKey.get(key) ?? []).map(({ place }) => place))
+      .map((matches) => matches.filter(({ region }) => canton === undefined || region === canton))
+      .find((matches) => matches.length > 0) ?? [];
+}
+
+function copyNeighbourPosition(record: PostalRecord, locatedRecords: LocatedRecord[]): LocatedRecord {
+  const [coordinates] = listNeighbours(locatedRecords, record.code);
+  if (!coordinates) throw new Error(`Postal code ${record.code} has no located neighbour`);
+  return { ...record, coordinates, method: 'neighbouring code' };
+}
+
+/** Repeats until stable, because each discarded position changes the neighbours of others. */
+function completeTable(country: PostalCountry, records: PostalRecord[], locatedRecords: LocatedRecord[]): LocatedRecord[] {
+  const locatedByCode = new Map(locatedRecords.map((record) => [record.code, record]));
+  const table = records.map((record) => locatedByCode.get(record.code) ?? copyNeighbourPosition(record, locatedRecords));
+  const validRecords = locatedRecords.filter((record) => !findPositionFault(country, record, listNeighbours(table, record.code)));
+  return validRecords.length === locatedRecords.length ? table : completeTable(country, records, validRecords);
+}
+
+/**
+ * Gives each record the first position that passes the checks: the source's own, then that of a
+ * place with its name. A record with neither takes the position of the numerically nearest code.
+ */
+export function locateRecords(country: PostalCountry, records: PostalRecord[], gazetteer: GazetteerPlace[]): LocatedRecord[] {
+  const findPlaces = createPlaceFinder(gazetteer.filter((place) => place.country === country));
+
+  // The records whose position is unambiguous decide between places of the same name.
+  const anchors = records.flatMap((record) => {
+    const places = findPlaces(record).filter((place) => hasSameName(record, place));
+    const coordinates = record.coordinates ?? (places.length === 1 ? places[0] : undefined);
+    return coordinates ? [{ code: record.code, coordinates }] : [];
+  });
+
+  function findOwnPosition(record: PostalRecord): LocatedRecord | undefined {
+    const neighbours = listNeighbours(anchors, record.code);
+    const places = findPlaces(record).filter((place) => hasSameName(record, place) || calculateNeighbourDistanceKm(place, neighbours) <= MAX_PARTIAL_MATCH_KM).sort((left, right) => calculateNeighbourDistanceKm(left, neighbours) - calculateNeighbourDistanceKm(right, neighbours));
+    const coordinates = [record.coordinates, ...places].find((candidate) => candidate && !findPositionFault(country, { code: record.code, coordinates: candidate }, neighbours));
+    return coordinates && { ...record, coordinates, method: coordinates === record.coordinates ? 'source coordinates' : 'place name' };
+  }
+
+  return completeTable(country, records, records.map(findOwnPosition).filter((record) => record !== undefined));
+}
