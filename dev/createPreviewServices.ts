@@ -1,12 +1,17 @@
+import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { Coordinates } from '@/lib/coordinates';
 import type { AppServices } from '@/services/AppServices';
+import { createBundledPostalLookup } from '@/services/device/createBundledPostalLookup';
 import { createDeviceClock } from '@/services/device/createDeviceClock';
 import { deviceLifecycle } from '@/services/device/deviceLifecycle';
 import { deviceStorage } from '@/services/device/deviceStorage';
 import type { NotificationPermission } from '@/services/ReminderScheduler';
 
 import { createBrowserLocale } from './fakes/createBrowserLocale';
+import { createPreviewCompass } from './fakes/createPreviewCompass';
 import { FakeHapticFeedback } from './fakes/FakeHapticFeedback';
 import { FakeLinkOpener } from './fakes/FakeLinkOpener';
+import { FakeLocationSource } from './fakes/FakeLocationSource';
 import { FakeReminderScheduler } from './fakes/FakeReminderScheduler';
 import { showHandoffToast } from './showHandoffToast';
 
@@ -25,9 +30,15 @@ function parsePermission(notifications: string | null): NotificationPermission {
   return wasAsked ? 'granted' : 'undetermined';
 }
 
+function parseCoordinates(location: string | null): Coordinates | null {
+  const [latitude, longitude] = location?.split(',').map(Number) ?? [];
+  return latitude === undefined || longitude === undefined ? null : { latitude, longitude };
+}
+
 /** docs/development.md lists the query parameters. */
-export function createPreviewServices(query: URLSearchParams): AppServices {
+export function createPreviewServices(query: URLSearchParams, config: MosqueConfig): AppServices {
   const clock = createDeviceClock(parseClockOffsetMs(query.get('now')));
+  const coordinates = parseCoordinates(query.get('location')) ?? config;
 
   const reminderScheduler = new FakeReminderScheduler(clock);
   reminderScheduler.permission = parsePermission(query.get('notifications'));
@@ -40,5 +51,10 @@ export function createPreviewServices(query: URLSearchParams): AppServices {
     haptics: new FakeHapticFeedback(),
     linkOpener: new FakeLinkOpener(showHandoffToast),
     reminderScheduler,
+    locationSource: new FakeLocationSource(
+      query.get('location') === 'denied' ? { status: 'denied' } : { status: 'found', coordinates },
+    ),
+    compassSensor: createPreviewCompass(query.get('heading'), coordinates, clock),
+    postalLookup: createBundledPostalLookup(),
   };
 }

@@ -12,7 +12,7 @@ import mosqueJson from '../config/mosque.json';
 import timetableJson from '../config/timetable.json';
 
 const config = parseMosqueConfig(mosqueJson, timetableJson);
-const services = createPreviewServices(new URLSearchParams(window.location.search));
+const services = createPreviewServices(new URLSearchParams(window.location.search), config);
 const runtime = createAppRuntime({ config, services, appVersion: appJson.expo.version });
 
 // Lets a developer inspect the fakes in the browser console.

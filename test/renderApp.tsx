@@ -23,12 +23,13 @@ export async function renderApp({
   config = createTestConfig(),
   preferences = {},
   skipsLanguageSheet = true,
+  wrapper = undefined,
 } = {}) {
   const runtime = createAppRuntime({ config, services, appVersion: '1.2.3' });
   if (skipsLanguageSheet) {
     await updateFields(runtime.stores.preferences, { isLanguageConfirmed: true, ...preferences });
   }
-  await render(<App runtime={runtime} />);
+  await render(<App runtime={runtime} />, { wrapper });
   await runAndSettle();
   return services;
 }

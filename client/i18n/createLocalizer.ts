@@ -19,6 +19,7 @@ export interface LocalizerOptions {
 
 export interface Localizer extends NumberFormats {
   t: TFunction;
+  language: Language;
   textDirection: Direction;
   formatTimeOfDay: (instant: Date) => string;
   /** Like formatTimeOfDay, without AM or PM. */
@@ -66,6 +67,7 @@ export function createLocalizer({ language, clock24, timezone }: LocalizerOption
   return {
     ...numberFormats,
     t,
+    language,
     textDirection,
     formatCompactTime,
     formatTimeOfDay,

@@ -14,7 +14,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { MoreTab, TodayTab, TrackerTab } from './tabStacks';
+import { MoreTab, QiblaTab, TodayTab, TrackerTab } from './tabStacks';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -49,6 +49,7 @@ export function AppNavigator(): ReactNode {
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         <Tabs.Screen name="today" component={TodayTab} />
         <Tabs.Screen name="tracker" component={TrackerTab} />
+        <Tabs.Screen name="qibla" component={QiblaTab} />
         <Tabs.Screen name="more" component={MoreTab} />
       </Tabs.Navigator>
       {isLanguageSheetOpen && <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />}

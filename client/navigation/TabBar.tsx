@@ -16,6 +16,7 @@ import type { TabName } from './routes';
 const TAB_ICONS: Record<TabName, IconName> = {
   today: 'moon-outline',
   tracker: 'checkmark-circle-outline',
+  qibla: 'compass-outline',
   more: 'ellipsis-horizontal',
 };
 

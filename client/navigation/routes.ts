@@ -8,11 +8,12 @@ export type ScreenRoutes = {
   MonthTable: { date: IsoDate };
   Tracker: undefined;
   TrackerDay: { date: IsoDate };
+  Qibla: undefined;
   More: undefined;
   AppInfo: undefined;
 };
 
-export type TabName = 'today' | 'tracker' | 'more';
+export type TabName = 'today' | 'tracker' | 'qibla' | 'more';
 export type TabRoutes = Record<TabName, NavigatorScreenParams<ScreenRoutes> | undefined>;
 
 // Types useNavigation in the screens, which must not import this directory.

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { AppInfoScreen } from '@/screens/more/AppInfoScreen';
 import { MoreTabScreen } from '@/screens/more/MoreTabScreen';
+import { QiblaFinderScreen } from '@/screens/qibla/QiblaFinderScreen';
 import { MonthTableScreen } from '@/screens/today/MonthTableScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 import { TrackerDayScreen } from '@/screens/tracker/TrackerDayScreen';
@@ -34,6 +35,14 @@ export function TrackerTab(): ReactNode {
     <TabStack>
       <Stack.Screen name="Tracker" component={TrackerScreen} />
       <Stack.Screen name="TrackerDay" component={TrackerDayScreen} />
+    </TabStack>
+  );
+}
+
+export function QiblaTab(): ReactNode {
+  return (
+    <TabStack>
+      <Stack.Screen name="Qibla" component={QiblaFinderScreen} />
     </TabStack>
   );
 }

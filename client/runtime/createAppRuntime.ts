@@ -8,6 +8,7 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/Unsubscribe';
 import { createStores, syncAllStores } from '@/stores/createStores';
 
 import { createLocalizerStore } from './createLocalizerStore';
+import { createLocationController, type LocationController } from './createLocationController';
 import { createReminderController, type ReminderController } from './createReminderController';
 import type { RuntimeDependencies } from './RuntimeDependencies';
 
@@ -22,6 +23,7 @@ export interface AppRuntimeOptions {
 export interface AppRuntime extends RuntimeDependencies {
   appVersion: string;
   reminders: ReminderController;
+  locator: LocationController;
   /** The screen that a tapped notification asks for; the navigator resets it to null. */
   requestedScreen: StoreApi<RequestedScreen>;
   /** Loads the stores that the first frame needs. Never rejects. */
@@ -35,6 +37,7 @@ export function createAppRuntime({ config, services, appVersion }: AppRuntimeOpt
   const localizerStore = createLocalizerStore(stores.preferences, config.timezone);
   const dependencies = { config, services, stores, localizerStore };
   const reminders = createReminderController(dependencies);
+  const locator = createLocationController(dependencies);
   const requestedScreen = createStore<RequestedScreen>(() => null);
 
   function applyLayoutDirection(): void {
@@ -78,5 +81,13 @@ export function createAppRuntime({ config, services, appVersion }: AppRuntimeOpt
     return combineSubscriptions(subscriptions);
   }
 
-  return { ...dependencies, appVersion, reminders, requestedScreen, loadSettings, startJobs };
+  return {
+    ...dependencies,
+    appVersion,
+    reminders,
+    locator,
+    requestedScreen,
+    loadSettings,
+    startJobs,
+  };
 }

@@ -1,9 +1,12 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { Clock } from './Clock';
+import type { CompassSensor } from './CompassSensor';
 import type { DeviceLocale } from './DeviceLocale';
 import type { HapticFeedback } from './HapticFeedback';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkOpener } from './LinkOpener';
+import type { LocationSource } from './LocationSource';
+import type { PostalLookup } from './PostalLookup';
 import type { ReminderScheduler } from './ReminderScheduler';
 
 /** Everything that the app needs from the phone. An entry point supplies the implementations. */
@@ -15,4 +18,7 @@ export interface AppServices {
   haptics: HapticFeedback;
   linkOpener: LinkOpener;
   reminderScheduler: ReminderScheduler;
+  locationSource: LocationSource;
+  compassSensor: CompassSensor;
+  postalLookup: PostalLookup;
 }

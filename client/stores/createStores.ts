@@ -1,17 +1,20 @@
 import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
 import { getDefaultLanguage } from '@/lib/languages';
+import type { QiblaLocation } from '@/lib/qibla/qiblaLocation';
 import type { ReminderSettings } from '@/lib/reminders/reminderSettings';
 import type { AppServices } from '@/services/AppServices';
 
 import type { LoadableStore, PersistedStore, StorageFault } from './createPersistedStore';
 import { createPrayerLogStore, type PrayerLogStore } from './createPrayerLogStore';
 import { createPreferencesStore, type Preferences } from './createPreferencesStore';
+import { createQiblaLocationStore } from './createQiblaLocationStore';
 import { createReminderSettingsStore } from './createReminderSettingsStore';
 
 export interface Stores {
   preferences: PersistedStore<Preferences>;
   reminderSettings: PersistedStore<ReminderSettings>;
   prayerLogs: PrayerLogStore;
+  qiblaLocation: PersistedStore<QiblaLocation | null>;
 }
 
 export function createStores(
@@ -22,6 +25,7 @@ export function createStores(
     preferences: createPreferencesStore(storage, getDefaultLanguage(deviceLocale.getLanguageTag())),
     reminderSettings: createReminderSettingsStore(storage),
     prayerLogs: createPrayerLogStore(storage, clock, config),
+    qiblaLocation: createQiblaLocationStore(storage),
   };
 }
 

@@ -21,6 +21,8 @@ const LIGHT_PALETTE = {
   onHeaderSecondary: '#D5E3DA',
   tabBar: '#1F4B3B',
   inactiveTab: '#B5BDB8',
+  kaaba: '#1C1714',
+  kaabaRoof: '#4A423C',
   scrim: '#00000066',
   shadow: '#1C17140F',
 };

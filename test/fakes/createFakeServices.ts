@@ -1,11 +1,14 @@
 import type { AppServices } from '@/services/AppServices';
 
+import { createFakePostalLookup } from './createFakePostalLookup';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClock } from './FakeClock';
 import { FakeDeviceLocale } from './FakeDeviceLocale';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
+import { FakeCompassSensor } from '../../dev/fakes/FakeCompassSensor';
 import { FakeHapticFeedback } from '../../dev/fakes/FakeHapticFeedback';
 import { FakeLinkOpener } from '../../dev/fakes/FakeLinkOpener';
+import { FakeLocationSource } from '../../dev/fakes/FakeLocationSource';
 import { FakeReminderScheduler } from '../../dev/fakes/FakeReminderScheduler';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -21,5 +24,11 @@ export function createFakeServices(now = '2027-01-07T10:00:00+01:00') {
     haptics: new FakeHapticFeedback(),
     linkOpener: new FakeLinkOpener(),
     reminderScheduler: new FakeReminderScheduler(clock),
+    locationSource: new FakeLocationSource({
+      status: 'found',
+      coordinates: { latitude: 52.52, longitude: 13.405 },
+    }),
+    compassSensor: new FakeCompassSensor(),
+    postalLookup: createFakePostalLookup(),
   } satisfies AppServices;
 }

@@ -49,8 +49,10 @@ export function StatisticTiles({ statistics }: Props): ReactNode {
           style={styles.tile}
         >
           <IconTile icon={icon} size={40} isRound />
-          <AppText variant="title">{value}</AppText>
-          <AppText variant="caption" color="secondaryText" isCentered>
+          <AppText variant="title" isCentered>
+            {value}
+          </AppText>
+          <AppText variant="cell" color="secondaryText" isCentered>
             {label}
           </AppText>
         </Surface>
@@ -63,8 +65,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: {
     flexGrow: 1,
-    minWidth: '47%',
-    maxWidth: '100%',
+    flexBasis: '40%',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: SPACING.sm,

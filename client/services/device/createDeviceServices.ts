@@ -1,11 +1,14 @@
 import type { AppServices } from '@/services/AppServices';
 
+import { createBundledPostalLookup } from './createBundledPostalLookup';
 import { createDeviceClock } from './createDeviceClock';
 import { createDeviceReminderScheduler } from './createDeviceReminderScheduler';
+import { deviceCompassSensor } from './deviceCompassSensor';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceLifecycle } from './deviceLifecycle';
 import { deviceLinkOpener } from './deviceLinkOpener';
 import { deviceLocale } from './deviceLocale';
+import { deviceLocationSource } from './deviceLocationSource';
 import { deviceStorage } from './deviceStorage';
 
 export function createDeviceServices(): AppServices {
@@ -17,5 +20,8 @@ export function createDeviceServices(): AppServices {
     haptics: deviceHaptics,
     linkOpener: deviceLinkOpener,
     reminderScheduler: createDeviceReminderScheduler(),
+    locationSource: deviceLocationSource,
+    compassSensor: deviceCompassSensor,
+    postalLookup: createBundledPostalLookup(),
   };
 }
