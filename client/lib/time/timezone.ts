@@ -15,7 +15,7 @@ export function isValidTimezone(timezone: string): boolean {
 
 /** The offset is positive east of Greenwich. */
 export function getUtcOffsetMinutes(instant: Date, timezone: string): number {
-  return tzOffset(timezone, instant);
+  return timezone === 'UTC' ? 0 : tzOffset(timezone, instant);
 }
 
 function getUtcOffsetMs(epochMs: number, timezone: string): number {

@@ -1,0 +1,81 @@
+import { groupByKey } from '@/lib/collections';
+import { addDays, type DateRange, isInRange, type IsoDate } from '@/lib/time/isoDate';
+import { createZonedInstant, getZonedDate } from '@/lib/time/timezone';
+
+export interface CalendarEvent {
+  /** The UID plus the occurrence's original start. */
+  id: string;
+  title: string;
+  description?: string;
+  location?: string;
+  /** An ISO datetime, or YYYY-MM-DD if allDay. */
+  start: string;
+  /** Exclusive, in the format of start. */
+  end: string;
+  allDay: boolean;
+}
+
+export interface EventCache {
+  events: CalendarEvent[];
+  /** An ISO datetime. */
+  fetchedAt: string;
+}
+
+/** Epoch milliseconds. */
+export interface TimeSpan {
+  startMs: number;
+  endMs: number;
+}
+
+/** A span of zero length has not ended at its own instant. */
+export function hasEnded({ startMs, endMs }: TimeSpan, nowMs: number): boolean {
+  return endMs <= nowMs && startMs < nowMs;
+}
+
+export function getTimeSpan({ start, end, allDay }: CalendarEvent, timezone: string): TimeSpan {
+  const parseBoundary = (text: string): number =>
+    allDay ? createZonedInstant(text, 0, timezone).getTime() : Date.parse(text);
+  return { startMs: parseBoundary(start), endMs: parseBoundary(end) };
+}
+
+/** An event that ends at midnight does not touch the following date. */
+export function getEventDates({ start, end, allDay }: CalendarEvent, timezone: string): DateRange {
+  if (allDay) return { first: start, last: addDays(end, -1) };
+  const lastInstant = new Date(Math.max(Date.parse(start), Date.parse(end) - 1));
+  return {
+    first: getZonedDate(new Date(start), timezone),
+    last: getZonedDate(lastInstant, timezone),
+  };
+}
+
+export function listUpcomingEvents(
+  events: CalendarEvent[],
+  now: Date,
+  timezone: string,
+): CalendarEvent[] {
+  return events.filter((event) => !hasEnded(getTimeSpan(event, timezone), now.getTime()));
+}
+
+/** An event that started before today is grouped under today. */
+export function groupEventsByDate(
+  events: CalendarEvent[],
+  today: IsoDate,
+  timezone: string,
+): Map<IsoDate, CalendarEvent[]> {
+  return groupByKey(events, (event) => {
+    const { first } = getEventDates(event, timezone);
+    return first < today ? today : first;
+  });
+}
+
+/** Prefers an event that starts on date to one that only continues through it. */
+export function findEventOnDate(
+  events: CalendarEvent[],
+  date: IsoDate,
+  timezone: string,
+): CalendarEvent | undefined {
+  const eventsOnDate = events.filter((event) => isInRange(date, getEventDates(event, timezone)));
+  return (
+    eventsOnDate.find((event) => getEventDates(event, timezone).first === date) ?? eventsOnDate[0]
+  );
+}
