@@ -16,7 +16,7 @@ void SplashScreen.preventAutoHideAsync();
 const config = parseMosqueConfig(mosqueJson, timetableJson);
 const runtime = createAppRuntime({
   config,
-  services: createDeviceServices(),
+  services: createDeviceServices(config),
   appVersion: appJson.expo.version,
 });
 

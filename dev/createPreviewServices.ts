@@ -1,6 +1,7 @@
 import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
 import type { Coordinates } from '@/lib/coordinates';
 import type { AppServices } from '@/services/AppServices';
+import { createCalendarFeedSource } from '@/services/createCalendarFeedSource';
 import { createBundledPostalLookup } from '@/services/device/createBundledPostalLookup';
 import { createDeviceClock } from '@/services/device/createDeviceClock';
 import { deviceLifecycle } from '@/services/device/deviceLifecycle';
@@ -8,7 +9,9 @@ import { deviceStorage } from '@/services/device/deviceStorage';
 import type { NotificationPermission } from '@/services/ReminderScheduler';
 
 import { createBrowserLocale } from './fakes/createBrowserLocale';
+import { createFakeFetch } from './fakes/createFakeFetch';
 import { createPreviewCompass } from './fakes/createPreviewCompass';
+import { FakeCalendarExporter } from './fakes/FakeCalendarExporter';
 import { FakeHapticFeedback } from './fakes/FakeHapticFeedback';
 import { FakeLinkOpener } from './fakes/FakeLinkOpener';
 import { FakeLocationSource } from './fakes/FakeLocationSource';
@@ -56,5 +59,10 @@ export function createPreviewServices(query: URLSearchParams, config: MosqueConf
     ),
     compassSensor: createPreviewCompass(query.get('heading'), coordinates, clock),
     postalLookup: createBundledPostalLookup(),
+    eventsSource: createCalendarFeedSource(
+      createFakeFetch(query.get('network'), clock, config.timezone),
+      config,
+    ),
+    calendarExporter: new FakeCalendarExporter(showHandoffToast),
   };
 }

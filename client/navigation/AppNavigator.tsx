@@ -14,7 +14,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { MoreTab, QiblaTab, TodayTab, TrackerTab } from './tabStacks';
+import { EventsTab, MoreTab, QiblaTab, TodayTab, TrackerTab } from './tabStacks';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -50,6 +50,7 @@ export function AppNavigator(): ReactNode {
         <Tabs.Screen name="today" component={TodayTab} />
         <Tabs.Screen name="tracker" component={TrackerTab} />
         <Tabs.Screen name="qibla" component={QiblaTab} />
+        <Tabs.Screen name="events" component={EventsTab} />
         <Tabs.Screen name="more" component={MoreTab} />
       </Tabs.Navigator>
       {isLanguageSheetOpen && <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />}

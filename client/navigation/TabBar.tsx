@@ -17,6 +17,7 @@ const TAB_ICONS: Record<TabName, IconName> = {
   today: 'moon-outline',
   tracker: 'checkmark-circle-outline',
   qibla: 'compass-outline',
+  events: 'calendar-outline',
   more: 'ellipsis-horizontal',
 };
 

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { CalendarEvent } from '@/lib/events/calendarEvent';
 import type { IsoDate } from '@/lib/time/isoDate';
 import type { DateSelection } from '@/screens/today/useViewedDate';
 
@@ -9,11 +10,13 @@ export type ScreenRoutes = {
   Tracker: undefined;
   TrackerDay: { date: IsoDate };
   Qibla: undefined;
+  EventList: undefined;
+  EventDetail: { event: CalendarEvent };
   More: undefined;
   AppInfo: undefined;
 };
 
-export type TabName = 'today' | 'tracker' | 'qibla' | 'more';
+export type TabName = 'today' | 'tracker' | 'qibla' | 'events' | 'more';
 export type TabRoutes = Record<TabName, NavigatorScreenParams<ScreenRoutes> | undefined>;
 
 // Types useNavigation in the screens, which must not import this directory.

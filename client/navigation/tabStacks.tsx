@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
+import { EventListScreen } from '@/screens/events/EventListScreen';
 import { AppInfoScreen } from '@/screens/more/AppInfoScreen';
 import { MoreTabScreen } from '@/screens/more/MoreTabScreen';
 import { QiblaFinderScreen } from '@/screens/qibla/QiblaFinderScreen';
@@ -25,7 +27,8 @@ export function TodayTab(): ReactNode {
   return (
     <TabStack>
       <Stack.Screen name="Today" component={TodayScreen} />
-      <Stack.Screen name="MonthTable" getComponent={() => MonthTableScreen} />
+      <Stack.Screen name="MonthTable" component={MonthTableScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
     </TabStack>
   );
 }
@@ -43,6 +46,15 @@ export function QiblaTab(): ReactNode {
   return (
     <TabStack>
       <Stack.Screen name="Qibla" component={QiblaFinderScreen} />
+    </TabStack>
+  );
+}
+
+export function EventsTab(): ReactNode {
+  return (
+    <TabStack>
+      <Stack.Screen name="EventList" component={EventListScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
     </TabStack>
   );
 }

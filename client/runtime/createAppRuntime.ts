@@ -7,6 +7,7 @@ import type { ReminderResponse } from '@/services/ReminderScheduler';
 import { combineSubscriptions, type Unsubscribe } from '@/services/Unsubscribe';
 import { createStores, syncAllStores } from '@/stores/createStores';
 
+import { createEventFeedController, type EventFeedController } from './createEventFeedController';
 import { createLocalizerStore } from './createLocalizerStore';
 import { createLocationController, type LocationController } from './createLocationController';
 import { createReminderController, type ReminderController } from './createReminderController';
@@ -23,6 +24,7 @@ export interface AppRuntimeOptions {
 export interface AppRuntime extends RuntimeDependencies {
   appVersion: string;
   reminders: ReminderController;
+  eventFeed: EventFeedController;
   locator: LocationController;
   /** The screen that a tapped notification asks for; the navigator resets it to null. */
   requestedScreen: StoreApi<RequestedScreen>;
@@ -37,6 +39,7 @@ export function createAppRuntime({ config, services, appVersion }: AppRuntimeOpt
   const localizerStore = createLocalizerStore(stores.preferences, config.timezone);
   const dependencies = { config, services, stores, localizerStore };
   const reminders = createReminderController(dependencies);
+  const eventFeed = createEventFeedController(dependencies);
   const locator = createLocationController(dependencies);
   const requestedScreen = createStore<RequestedScreen>(() => null);
 
@@ -48,14 +51,18 @@ export function createAppRuntime({ config, services, appVersion }: AppRuntimeOpt
   async function handleLaunch(): Promise<void> {
     applyLayoutDirection();
     await syncAllStores(stores);
-    await Promise.all([reminders.syncReminders(), stores.prayerLogs.pruneOldEntries()]);
+    await Promise.all([
+      reminders.syncReminders(),
+      stores.prayerLogs.pruneOldEntries(),
+      eventFeed.refreshEvents(),
+    ]);
   }
 
   async function handleLifecycleChange(): Promise<void> {
     // Retries failed reads and writes, also on leaving the foreground.
     await syncAllStores(stores);
     if (!services.lifecycle.isInForeground()) return;
-    await reminders.syncReminders();
+    await Promise.all([reminders.syncReminders(), eventFeed.refreshStaleEvents()]);
   }
 
   function handleReminderResponse(response: ReminderResponse): void {
@@ -85,6 +92,7 @@ export function createAppRuntime({ config, services, appVersion }: AppRuntimeOpt
     ...dependencies,
     appVersion,
     reminders,
+    eventFeed,
     locator,
     requestedScreen,
     loadSettings,

@@ -1,7 +1,9 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { CalendarExporter } from './CalendarExporter';
 import type { Clock } from './Clock';
 import type { CompassSensor } from './CompassSensor';
 import type { DeviceLocale } from './DeviceLocale';
+import type { EventsSource } from './EventsSource';
 import type { HapticFeedback } from './HapticFeedback';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkOpener } from './LinkOpener';
@@ -21,4 +23,6 @@ export interface AppServices {
   locationSource: LocationSource;
   compassSensor: CompassSensor;
   postalLookup: PostalLookup;
+  eventsSource: EventsSource;
+  calendarExporter: CalendarExporter;
 }

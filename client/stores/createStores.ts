@@ -1,9 +1,11 @@
 import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { EventCache } from '@/lib/events/calendarEvent';
 import { getDefaultLanguage } from '@/lib/languages';
 import type { QiblaLocation } from '@/lib/qibla/qiblaLocation';
 import type { ReminderSettings } from '@/lib/reminders/reminderSettings';
 import type { AppServices } from '@/services/AppServices';
 
+import { createEventCacheStore } from './createEventCacheStore';
 import type { LoadableStore, PersistedStore, StorageFault } from './createPersistedStore';
 import { createPrayerLogStore, type PrayerLogStore } from './createPrayerLogStore';
 import { createPreferencesStore, type Preferences } from './createPreferencesStore';
@@ -15,6 +17,7 @@ export interface Stores {
   reminderSettings: PersistedStore<ReminderSettings>;
   prayerLogs: PrayerLogStore;
   qiblaLocation: PersistedStore<QiblaLocation | null>;
+  eventCache: PersistedStore<EventCache | null>;
 }
 
 export function createStores(
@@ -26,6 +29,7 @@ export function createStores(
     reminderSettings: createReminderSettingsStore(storage),
     prayerLogs: createPrayerLogStore(storage, clock, config),
     qiblaLocation: createQiblaLocationStore(storage),
+    eventCache: createEventCacheStore(storage),
   };
 }
 

@@ -4,7 +4,9 @@ import { createFakePostalLookup } from './createFakePostalLookup';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClock } from './FakeClock';
 import { FakeDeviceLocale } from './FakeDeviceLocale';
+import { FakeEventsSource } from './FakeEventsSource';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
+import { FakeCalendarExporter } from '../../dev/fakes/FakeCalendarExporter';
 import { FakeCompassSensor } from '../../dev/fakes/FakeCompassSensor';
 import { FakeHapticFeedback } from '../../dev/fakes/FakeHapticFeedback';
 import { FakeLinkOpener } from '../../dev/fakes/FakeLinkOpener';
@@ -30,5 +32,7 @@ export function createFakeServices(now = '2027-01-07T10:00:00+01:00') {
     }),
     compassSensor: new FakeCompassSensor(),
     postalLookup: createFakePostalLookup(),
+    eventsSource: new FakeEventsSource(),
+    calendarExporter: new FakeCalendarExporter(),
   } satisfies AppServices;
 }

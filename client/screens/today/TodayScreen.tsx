@@ -12,12 +12,12 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
-import { SPACING } from '@/theme/metrics';
 
 import { DatePickerSheet } from './DatePickerSheet';
 import { DateStepper } from './DateStepper';
 import { DaySwipeArea } from './DaySwipeArea';
 import { HolidayBanner } from './HolidayBanner';
+import { NextEventLine } from './NextEventLine';
 import { NextPrayerCard } from './NextPrayerCard';
 import { OtherDayCard } from './OtherDayCard';
 import { PrayerTimeList } from './PrayerTimeList';
@@ -55,7 +55,7 @@ export function TodayScreen({ route }: Props): ReactNode {
         />
       }
     >
-      <ScrollContent gap={SPACING.sm}>
+      <ScrollContent gap={0}>
         <DaySwipeArea onPrevious={showPreviousDay} onNext={showNextDay}>
           {date === period.today ? (
             <NextPrayerCard period={period} />
@@ -77,6 +77,7 @@ export function TodayScreen({ route }: Props): ReactNode {
           <TimeCaveats dayTimes={dayTimes} />
           <PrayerTimeList dayTimes={dayTimes} period={period} />
         </DaySwipeArea>
+        <NextEventLine date={date} />
       </ScrollContent>
       <PinnedNotice notice={reminderNotice} />
       {isPickerOpen && (

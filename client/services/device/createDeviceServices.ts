@@ -1,8 +1,13 @@
+import { fetch } from 'expo/fetch';
+
+import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
 import type { AppServices } from '@/services/AppServices';
+import { createCalendarFeedSource } from '@/services/createCalendarFeedSource';
 
 import { createBundledPostalLookup } from './createBundledPostalLookup';
 import { createDeviceClock } from './createDeviceClock';
 import { createDeviceReminderScheduler } from './createDeviceReminderScheduler';
+import { deviceCalendarExporter } from './deviceCalendarExporter';
 import { deviceCompassSensor } from './deviceCompassSensor';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceLifecycle } from './deviceLifecycle';
@@ -11,7 +16,7 @@ import { deviceLocale } from './deviceLocale';
 import { deviceLocationSource } from './deviceLocationSource';
 import { deviceStorage } from './deviceStorage';
 
-export function createDeviceServices(): AppServices {
+export function createDeviceServices(config: MosqueConfig): AppServices {
   return {
     clock: createDeviceClock(),
     lifecycle: deviceLifecycle,
@@ -23,5 +28,7 @@ export function createDeviceServices(): AppServices {
     locationSource: deviceLocationSource,
     compassSensor: deviceCompassSensor,
     postalLookup: createBundledPostalLookup(),
+    eventsSource: createCalendarFeedSource(fetch, config),
+    calendarExporter: deviceCalendarExporter,
   };
 }

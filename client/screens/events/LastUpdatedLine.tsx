@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useLocalizer } from '@/i18n/localizerContext';
+import { SPACING } from '@/theme/metrics';
+
+interface Props {
+  fetchedAt: string;
+}
+
+export function LastUpdatedLine({ fetchedAt }: Props): ReactNode {
+  const { eventFeed } = useRuntime();
+  const { t, formatDateAndTime } = useLocalizer();
+  const { isRefreshing, failure } = useStore(eventFeed.status);
+  return (
+    <View style={styles.line}>
+      {failure && <Icon name="cloud-offline-outline" color="secondaryText" />}
+      <View style={styles.texts}>
+        {failure && <AppText variant="section">{t('events.staleTitle')}</AppText>}
+        <AppText variant="caption" color="secondaryText">
+          {t('events.lastUpdated', { time: formatDateAndTime(new Date(fetchedAt)) })}
+        </AppText>
+      </View>
+      <IconButton
+        icon="refresh"
+        label={t('events.refresh')}
+        appearance="surface"
+        onPress={isRefreshing ? undefined : eventFeed.refreshEvents}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingStart: SPACING.xs,
+    marginBottom: SPACING.sm,
+  },
+  texts: { flex: 1 },
+});
