@@ -1,4 +1,4 @@
-import { createTestConfig } from '@test/createTestConfig';
+import { createTestConfig, TIMETABLE_DAY } from '@test/createTestConfig';
 
 import { createConfigReport } from './createConfigReport';
 
@@ -16,7 +16,7 @@ test.each([
   [
     "a fixed iqama after the prayer's end",
     { iqamaRules: { fajr: '06:00' } },
-    /iqamaRules.fajr \("06:00"\) gives 06:00 on 2027-03-2\d, but fajr ends at/,
+    /iqamaRules.fajr \("06:00"\) gives 06:00 on 2027-03-2\d, but fajr lasts from/,
   ],
   [
     'an IBAN with a wrong checksum',
@@ -36,5 +36,25 @@ test('createConfigReport warns of a Friday on which Juma is before Dhuhr', () =>
 test('createConfigReport notes a Hijri month that moves because of an announced start', () => {
   expect(createReport({ hijriMonthStarts: { '1448-09': '2027-02-09' } })).toContain(
     'Note: Hijri month 1448-10 moves to 2027-03-10, so that every month has 29 or 30 days.',
+  );
+});
+
+test('createConfigReport says when the timetable ends', () => {
+  expect(createReport({}, { '2027-01-07': TIMETABLE_DAY }).join('\n')).toContain(
+    'ends on 2027-01-07',
+  );
+});
+
+test('createConfigReport refuses a stored day that does not fit the sun', () => {
+  expect(() => createReport({}, { '2027-01-07': { ...TIMETABLE_DAY, maghrib: '15:20' } })).toThrow(
+    'timetable.json: 2027-01-07.maghrib "15:20" must be from 16:00 to 16:40',
+  );
+});
+
+test("createConfigReport warns of a timetable's iqama before its prayer's start", () => {
+  expect(
+    createReport({}, { '2027-01-07': { ...TIMETABLE_DAY, iqama: { asr: '14:00' } } }),
+  ).toContain(
+    "Warning: the timetable's asr iqama gives 14:00 on 2027-01-07, but asr lasts from 14:20 to 16:20.",
   );
 });

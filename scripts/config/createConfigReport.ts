@@ -4,8 +4,9 @@ import { getDayTimes } from '@/lib/prayer/getDayTimes';
 import { addDays, convertFromEpochDay, type IsoDate, listDates } from '@/lib/time/isoDate';
 
 import { checkBankAccount } from './checkBankAccount';
-import { checkIqamaTimes, listJumaWarnings } from './checkCongregationTimes';
+import { checkIqamaRules, listIqamaWarnings, listJumaWarnings } from './checkCongregationTimes';
 import { checkTimeOrder } from './checkTimeOrder';
+import { checkTimetable, listTimetableNotes } from './checkTimetable';
 
 const CHECKED_DAY_COUNT = 366;
 
@@ -24,11 +25,14 @@ export function createConfigReport(config: MosqueConfig, today: IsoDate): string
   const days = listDates(range).map((date) => getDayTimes(config, date));
 
   if (config.bankAccount) checkBankAccount(config.bankAccount);
+  checkTimetable(config);
   checkTimeOrder(config, days);
-  checkIqamaTimes(config, days);
+  checkIqamaRules(config, days);
 
   return [
     ...listJumaWarnings(config, days),
+    ...listIqamaWarnings(config, days),
+    ...listTimetableNotes(config, today),
     ...listShiftedMonthNotes(config),
     `The configuration of ${config.name} is valid. Checked the times from ${range.first} to ${range.last}.`,
   ];
