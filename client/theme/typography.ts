@@ -2,7 +2,7 @@ export const FONT_FAMILY = { regular: 'Cairo_400Regular', bold: 'Cairo_700Bold' 
 
 interface TextVariantDefinition {
   style: { fontFamily: string; fontSize: number; lineHeight: number };
-  /** Limits the system font scale for text that is large already or sits in a fixed grid. */
+  /** Limits the system font scale for text that is large or bold already, or sits in a grid. */
   maxFontScale: number;
 }
 
@@ -23,15 +23,15 @@ export const TEXT_VARIANTS = {
   bearing: createVariant('bold', 48, 1.2),
   headline: createVariant('bold', 30, 1.15),
   title: createVariant('bold', 20, 1.4),
-  time: createVariant('bold', 17),
-  name: createVariant('bold', 16),
-  label: createVariant('bold', 15),
+  time: createVariant('bold', 17, 1.6),
+  name: createVariant('bold', 16, 1.6),
+  label: createVariant('bold', 15, 1.7),
   body: createVariant('regular', 15),
-  section: createVariant('bold', 14),
+  section: createVariant('bold', 14, 1.8),
   caption: createVariant('regular', 12),
   badge: createVariant('bold', 12),
-  cell: createVariant('regular', 13, 1.2),
-  cellStrong: createVariant('bold', 13, 1.2),
+  cell: createVariant('regular', 13, 1.1),
+  cellStrong: createVariant('bold', 13, 1.1),
   cellCaption: createVariant('regular', 10, 1.15),
   tab: createVariant('regular', 11, 1.3),
 };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,12 +14,15 @@ import { CongregationCountdown } from './CongregationCountdown';
 import { Countdown } from './Countdown';
 import { DayCard } from './DayCard';
 
+const MIN_CLOCK_SIZE = 64;
+
 interface Props {
   period: PrayerPeriod;
 }
 
 export function NextPrayerCard({ period: { previous, next } }: Props): ReactNode {
   const { t, formatTimeOfDay } = useLocalizer();
+  const [hasClockSpace, setHasClockSpace] = useState(false);
   const fastingLabel = findFastingLabel(useHijriCalendar(), next.date, next.prayer);
   return (
     <DayCard>
@@ -42,8 +45,14 @@ export function NextPrayerCard({ period: { previous, next } }: Props): ReactNode
           </View>
           <Countdown target={next.time} />
         </View>
-        <View aria-hidden style={styles.clock}>
-          <ClockDial nextPrayerTime={next.time} />
+        <View
+          aria-hidden
+          style={styles.clock}
+          onLayout={({ nativeEvent }) =>
+            setHasClockSpace(nativeEvent.layout.width >= MIN_CLOCK_SIZE)
+          }
+        >
+          {hasClockSpace && <ClockDial nextPrayerTime={next.time} />}
         </View>
       </View>
     </DayCard>

@@ -1,0 +1,31 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+import { openPreview } from './preview';
+import { listTourSteps } from './screenTour';
+
+// These concern keyboard focus in a browser, which a phone's navigators and scroll views manage.
+const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`no screen violates WCAG A or AA in the ${colorScheme} theme`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await openPreview(page);
+    await page.addStyleTag({ content: '* { animation-duration: 1ms !important }' });
+
+    for (const { screenName, control } of listTourSteps(page, 'en')) {
+      await control.click();
+      if (!screenName) continue;
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(['wcag2a', 'wcag2aa'])
+        .disableRules(BROWSER_ONLY_RULES)
+        .analyze();
+      expect
+        .soft(
+          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          screenName,
+        )
+        .toEqual([]);
+    }
+  });
+}

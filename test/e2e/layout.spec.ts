@@ -1,0 +1,64 @@
+import { expect, test } from '@playwright/test';
+
+import { LANGUAGES } from '@/lib/languages';
+
+import { applyFontScale, listSmallTargets, listTextFaults } from './layoutChecks';
+import { openPreview } from './preview';
+import { listTourSteps } from './screenTour';
+
+const DISPLAYS = [
+  { width: 390, height: 844, fontScale: 1 },
+  { width: 320, height: 568, fontScale: 1 },
+  { width: 320, height: 568, fontScale: 2 },
+];
+
+for (const language of LANGUAGES) {
+  for (const { width, height, fontScale } of DISPLAYS) {
+    test(`no screen has a layout fault in ${language} at ${width}x${height} with font scale ${fontScale}`, async ({
+      page,
+    }) => {
+      await page.setViewportSize({ width, height });
+      // Sunrise, which has the longest name, is next, and Fajr's iqama is pending.
+      await openPreview(page, language, { now: '2027-01-08T06:15:00+01:00' });
+      await applyFontScale(page, fontScale);
+      const faults = new Set();
+
+      for (const { screenName, control } of listTourSteps(page, language)) {
+        await control.click();
+        if (!screenName) continue;
+        await expect(page.getByRole('progressbar')).toHaveCount(0);
+        await page.screenshot({
+          path: `test-results/screens/${language}-${width}-${fontScale}/${screenName}.png`,
+          animations: 'disabled',
+        });
+        [...(await listTextFaults(page)), ...(await listSmallTargets(page))].forEach((fault) =>
+          faults.add(fault),
+        );
+      }
+
+      expect([...faults]).toEqual([]);
+    });
+  }
+
+  test(`in ${language} the card and all six rows fit 390x844 with a notch and a home bar`, async ({
+    page,
+    context,
+  }) => {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+
+    await openPreview(page, language);
+
+    await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('group').nth(5)).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test("the tracker's ring and five rows fit 390x844", async ({ page }) => {
+  await openPreview(page);
+
+  await page.getByRole('tab', { name: 'Tracker' }).click();
+
+  await expect(page.getByRole('img', { name: '0 of 5 prayers' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('checkbox', { name: 'Isha' })).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,18 @@
+import type { Page } from '@playwright/test';
+
+import { createTranslator } from '@/i18n/createTranslator';
+import type { Language } from '@/lib/languages';
+
+/** Opens a fresh install and confirms the language sheet. */
+export async function openPreview(page: Page, language: Language = 'en', parameters = {}) {
+  const query = new URLSearchParams({
+    deviceLanguage: language,
+    now: '2027-01-07T13:00:00+01:00',
+    heading: '90',
+    ...parameters,
+  });
+  await page.goto(`/?${query}`);
+  await page
+    .getByRole('button', { name: createTranslator(language)('common.continue'), exact: true })
+    .click();
+}
