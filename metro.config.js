@@ -1,3 +1,6 @@
+// Expo's development server calls Promise.withResolvers, which Node 20 lacks.
+require('promise.withresolvers/auto');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
