@@ -6,6 +6,7 @@ import { App } from '@/App';
 import { parseMosqueConfig } from '@/lib/config/parseMosqueConfig';
 import { createAppRuntime } from '@/runtime/createAppRuntime';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { loadAppFonts } from '@/theme/loadAppFonts';
 
 import appJson from './app.json';
 import mosqueJson from './config/mosque.json';
@@ -13,6 +14,7 @@ import timetableJson from './config/timetable.json';
 
 void SplashScreen.preventAutoHideAsync();
 
+const fontLoading = loadAppFonts();
 const config = parseMosqueConfig(mosqueJson, timetableJson);
 const runtime = createAppRuntime({
   config,
@@ -21,7 +23,7 @@ const runtime = createAppRuntime({
 });
 
 function PhoneApp(): ReactNode {
-  return createElement(App, { runtime, onReady: SplashScreen.hide });
+  return createElement(App, { runtime, fontLoading, onReady: SplashScreen.hide });
 }
 
 registerRootComponent(PhoneApp);

@@ -10,33 +10,42 @@ import { RuntimeContext } from '@/hooks/useRuntime';
 import { LayoutDirectionContext, LocalizerContext } from '@/i18n/localizerContext';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { AppRuntime } from '@/runtime/createAppRuntime';
-import { useAppFonts } from '@/theme/useAppFonts';
+import type { Unsubscribe } from '@/services/Unsubscribe';
 import { ColorSchemeContext } from '@/theme/usePalette';
 
 interface Props {
   runtime: AppRuntime;
+  /** The entry point starts this first, so that the fonts load while the rest is evaluated. */
+  fontLoading: Promise<void>;
   /** Called once the first screen has rendered. */
   onReady?: () => void;
 }
 
-export function App({ runtime, onReady }: Props): ReactNode {
-  const [areSettingsLoaded, setAreSettingsLoaded] = useState(false);
-  const isReady = useAppFonts() && areSettingsLoaded;
+export function App({ runtime, fontLoading, onReady }: Props): ReactNode {
+  const [isLoaded, setIsLoaded] = useState(false);
   const localizer = useStore(runtime.localizerStore);
   const theme = useStore(runtime.stores.preferences, ({ data }) => data.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useEffect(() => {
-    void runtime.loadSettings().then(() => setAreSettingsLoaded(true));
-  }, [runtime]);
+    void Promise.all([fontLoading, runtime.loadSettings()]).then(() => setIsLoaded(true));
+  }, [fontLoading, runtime]);
 
   useEffect(() => {
-    if (!isReady) return undefined;
+    if (!isLoaded) return undefined;
     onReady?.();
-    return runtime.startJobs();
-  }, [isReady, onReady, runtime]);
+    // The jobs wait for the next frame, so that they do not delay the times.
+    let stopJobs: Unsubscribe | undefined;
+    const frameId = requestAnimationFrame(() => {
+      stopJobs = runtime.startJobs();
+    });
+    return () => {
+      cancelAnimationFrame(frameId);
+      stopJobs?.();
+    };
+  }, [isLoaded, onReady, runtime]);
 
-  if (!isReady) return null;
+  if (!isLoaded) return null;
   return (
     <RuntimeContext value={runtime}>
       <LocalizerContext value={localizer}>

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { App } from '@/App';
 import { parseMosqueConfig } from '@/lib/config/parseMosqueConfig';
 import { createAppRuntime } from '@/runtime/createAppRuntime';
+import { loadAppFonts } from '@/theme/loadAppFonts';
 
 import appJson from '../app.json';
 import { createPreviewServices } from './createPreviewServices';
 import mosqueJson from '../config/mosque.json';
 import timetableJson from '../config/timetable.json';
 
+const fontLoading = loadAppFonts();
 const config = parseMosqueConfig(mosqueJson, timetableJson);
 const services = createPreviewServices(new URLSearchParams(window.location.search), config);
 const runtime = createAppRuntime({ config, services, appVersion: appJson.expo.version });
@@ -26,7 +28,7 @@ Object.assign(document.documentElement, directionProps);
 function PreviewApp(): ReactNode {
   return (
     <View {...directionProps} style={styles.root}>
-      <App runtime={runtime} />
+      <App runtime={runtime} fontLoading={fontLoading} />
     </View>
   );
 }

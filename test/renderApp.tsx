@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/App';
 import { createAppRuntime } from '@/runtime/createAppRuntime';
 import { updateFields } from '@/stores/createPersistedStore';
+import { loadAppFonts } from '@/theme/loadAppFonts';
 
 import { createTestConfig } from './createTestConfig';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
@@ -29,8 +30,9 @@ export async function renderApp({
   if (skipsLanguageSheet) {
     await updateFields(runtime.stores.preferences, { isLanguageConfirmed: true, ...preferences });
   }
-  await render(<App runtime={runtime} />, { wrapper });
+  await render(<App runtime={runtime} fontLoading={loadAppFonts()} />, { wrapper });
   await runAndSettle();
+  await runAndSettle(() => new Promise(requestAnimationFrame));
   return services;
 }
 

@@ -1,6 +1,6 @@
 // SVG path data for dials whose centre is the origin. Angles are clockwise from the top.
 
-export function calculateDialPoint(degrees: number, radius: number): { x: number; y: number } {
+function calculateDialPoint(degrees: number, radius: number): { x: number; y: number } {
   const radians = (degrees * Math.PI) / 180;
   return { x: radius * Math.sin(radians), y: -radius * Math.cos(radians) };
 }

@@ -31,8 +31,8 @@ test.each([
   ['en', '10,306.5'],
   ['de', '10.306,5'],
   ['ar', '١٠٬٣٠٦٫٥'],
-])('formatNumber in %s returns "%s"', (language, expectedText) => {
-  expect(createBerlinLocalizer(language).formatNumber(10306.5)).toBe(expectedText);
+])('formatDecimal in %s returns "%s"', (language, expectedText) => {
+  expect(createBerlinLocalizer(language).formatDecimal(10306.5)).toBe(expectedText);
 });
 
 test.each([

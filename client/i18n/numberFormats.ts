@@ -7,7 +7,7 @@ export interface NumberFormats {
   /** Changes only the script of the digits. */
   formatDigits: (value: number | string) => string;
   /** Also applies the group and decimal separators. */
-  formatNumber: (value: number) => string;
+  formatDecimal: (value: number) => string;
   formatSignedNumber: (value: number) => string;
 }
 
@@ -30,7 +30,7 @@ export function createNumberFormats(language: Language): NumberFormats {
     return localizeDigits(String(value), language);
   }
 
-  function formatNumber(value: number): string {
+  function formatDecimal(value: number): string {
     const [integerDigits = '', ...fractionDigits] = String(value).split('.');
     return formatDigits(
       [integerDigits.replace(GROUP_BOUNDARY_PATTERN, group), ...fractionDigits].join(decimal),
@@ -38,9 +38,9 @@ export function createNumberFormats(language: Language): NumberFormats {
   }
 
   function formatSignedNumber(value: number): string {
-    if (value === 0) return formatNumber(0);
-    return `${value > 0 ? '+' : '−'}${formatNumber(Math.abs(value))}`;
+    if (value === 0) return formatDecimal(0);
+    return `${value > 0 ? '+' : '−'}${formatDecimal(Math.abs(value))}`;
   }
 
-  return { formatDigits, formatNumber, formatSignedNumber };
+  return { formatDigits, formatDecimal, formatSignedNumber };
 }

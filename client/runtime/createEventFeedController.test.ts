@@ -37,3 +37,14 @@ test('concurrent refreshes share one request', async () => {
 
   expect(services.eventsSource.requestCount).toBe(1);
 });
+
+test('an error thrown by the source ends the refresh and keeps the cache', async () => {
+  const services = createFakeServices();
+  const { eventFeed, stores } = await launchRuntime(services);
+  jest.spyOn(services.eventsSource, 'fetchEvents').mockRejectedValue(new Error('Injected failure'));
+
+  await eventFeed.refreshEvents();
+
+  expect(eventFeed.status.getState().isRefreshing).toBe(false);
+  expect(stores.eventCache.getState().data.events).toEqual(services.eventsSource.events);
+});

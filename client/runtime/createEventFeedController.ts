@@ -30,7 +30,10 @@ export function createEventFeedController({
 
   const refreshEvents = createSharedTask(async () => {
     status.setState({ isRefreshing: true });
-    const result = await eventsSource.fetchEvents(clock.getNow());
+    // An unexpected error must not leave the screen loading.
+    const result = await eventsSource
+      .fetchEvents(clock.getNow())
+      .catch((): EventsFailure => ({ status: 'notCalendar' }));
     if (result.status === 'loaded') {
       const cache = { events: result.events, fetchedAt: clock.getNow().toISOString() };
       void eventCache.updateData(() => cache);

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { PrayerKey } from '@/lib/prayer/prayerKeys';
 import { planReminders } from '@/lib/reminders/planReminders';
+import type { ReminderSettings } from '@/lib/reminders/reminderSettings';
 import { createSerialTask, createSharedTask } from '@/lib/tasks';
 import type { NotificationPermission, ReminderNotification } from '@/services/ReminderScheduler';
 import { type ReadonlyStore, updateFields } from '@/stores/createPersistedStore';
@@ -116,25 +117,27 @@ export function createReminderController({
     }));
   });
 
-  async function ensurePermission(): Promise<boolean> {
-    if (status.getState().permission !== 'granted') await requestPermission().catch(reportFailure);
-    return status.getState().permission === 'granted';
+  const isGranted = (): boolean => status.getState().permission === 'granted';
+
+  /** Switching on requires the permission. Once it is granted, changes apply in call order. */
+  async function switchReminder(
+    isEnabled: boolean,
+    updater: (settings: ReminderSettings) => ReminderSettings,
+  ): Promise<void> {
+    if (isEnabled && !isGranted()) await requestPermission().catch(reportFailure);
+    if (!isEnabled || isGranted()) await reminderSettings.updateData(updater);
   }
 
   return {
     status,
     syncReminders,
-    async setPrayerEnabled(prayer, isEnabled) {
-      if (isEnabled && !(await ensurePermission())) return;
-      await reminderSettings.updateData((settings) => ({
+    setPrayerEnabled: (prayer, isEnabled) =>
+      switchReminder(isEnabled, (settings) => ({
         ...settings,
         enabled: { ...settings.enabled, [prayer]: isEnabled },
-      }));
-    },
-    async setJumaEnabled(isEnabled) {
-      if (isEnabled && !(await ensurePermission())) return;
-      await updateFields(reminderSettings, { jumaEnabled: isEnabled });
-    },
+      })),
+    setJumaEnabled: (isEnabled) =>
+      switchReminder(isEnabled, (settings) => ({ ...settings, jumaEnabled: isEnabled })),
     async requestExactAlarms() {
       await scheduler.requestExactAlarmPermission().then(syncReminders, reportFailure);
     },

@@ -1,4 +1,5 @@
-import type { PlannedReminder, PrayerOnDate } from '@/lib/reminders/planReminders';
+import type { PrayerOnDate } from '@/lib/prayer/prayerKeys';
+import type { PlannedReminder } from '@/lib/reminders/planReminders';
 
 import type { Unsubscribe } from './Unsubscribe';
 

@@ -41,7 +41,7 @@ export function createPersistedStore<Data>(
   const pendingUpdaters: Updater<Data>[] = [];
   let savedData: Data | undefined;
 
-  async function loadData(): Promise<void> {
+  async function loadState(): Promise<void> {
     const result = await loadStoredData(storage, format);
     if (result.status !== 'loaded') {
       setState({ fault: result.status });
@@ -63,7 +63,7 @@ export function createPersistedStore<Data>(
   }
 
   const syncStorage = createSerialTask(async () => {
-    if (!store.getState().isLoaded) await loadData();
+    if (!store.getState().isLoaded) await loadState();
     const { isLoaded, data } = store.getState();
     if (isLoaded && data !== savedData) await saveData(data);
   });

@@ -5,7 +5,7 @@ import type { DayTimes } from '@/lib/prayer/getDayTimes';
 import { isObligatoryPrayer, type ObligatoryPrayer } from '@/lib/prayer/prayerKeys';
 import { listPrayerOccurrences } from '@/lib/prayer/prayerPeriod';
 import { findTimetableDay } from '@/lib/prayer/timetable';
-import { isFriday } from '@/lib/time/isoDate';
+import { isFridayDate } from '@/lib/time/isoDate';
 import { formatZonedClockTime } from '@/lib/time/timezone';
 
 interface IqamaFault {
@@ -53,7 +53,7 @@ export function listIqamaWarnings(config: MosqueConfig, days: DayTimes[]): strin
 export function listJumaWarnings(config: MosqueConfig, days: DayTimes[]): string[] {
   const formatInstant = (time: Date): string => formatZonedClockTime(time, config.timezone);
   return days
-    .filter(({ date }) => isFriday(date))
+    .filter(({ date }) => isFridayDate(date))
     .flatMap(({ date, times }) =>
       listJumaTimes(config, date)
         .filter((jumaTime) => jumaTime < times.dhuhr || jumaTime >= times.asr)

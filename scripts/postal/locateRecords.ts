@@ -60,14 +60,14 @@ export function locateRecords(country: PostalCountry, records: PostalRecord[], g
   const findPlaces = createPlaceFinder(gazetteer.filter((place) => place.country === country));
 
   // The records whose position is unambiguous decide between places of the same name.
-  const anchors = records.flatMap((record) => {
+  const referencePositions = records.flatMap((record) => {
     const places = findPlaces(record).filter((place) => hasSameName(record, place));
     const coordinates = record.coordinates ?? (places.length === 1 ? places[0] : undefined);
     return coordinates ? [{ code: record.code, coordinates }] : [];
   });
 
   function findOwnPosition(record: PostalRecord): LocatedRecord | undefined {
-    const neighbours = listNeighbours(anchors, record.code);
+    const neighbours = listNeighbours(referencePositions, record.code);
     const places = findPlaces(record).filter((place) => hasSameName(record, place) || calculateNeighbourDistanceKm(place, neighbours) <= MAX_PARTIAL_MATCH_KM).sort((left, right) => calculateNeighbourDistanceKm(left, neighbours) - calculateNeighbourDistanceKm(right, neighbours));
     const coordinates = [record.coordinates, ...places].find((candidate) => candidate && !findPositionFault(country, { code: record.code, coordinates: candidate }, neighbours));
     return coordinates && { ...record, coordinates, method: coordinates === record.coordinates ? 'source coordinates' : 'place name' };

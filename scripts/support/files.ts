@@ -4,7 +4,7 @@ import parseJson from 'parse-json';
 
 import { InputError } from '@/lib/InputError';
 
-export function getErrorMessage(error: unknown): string {
+function getErrorMessage(error: unknown): string {
   return (error as Error).message;
 }
 

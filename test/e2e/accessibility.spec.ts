@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { listNavigationSteps } from './navigationSteps';
 import { openPreview } from './preview';
-import { listTourSteps } from './screenTour';
 
 // These concern keyboard focus in a browser, which a phone's navigators and scroll views manage.
 const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
@@ -13,7 +13,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await openPreview(page);
     await page.addStyleTag({ content: '* { animation-duration: 1ms !important }' });
 
-    for (const { screenName, control } of listTourSteps(page, 'en')) {
+    for (const { screenName, control } of listNavigationSteps(page, 'en')) {
       await control.click();
       if (!screenName) continue;
       const { violations } = await new AxeBuilder({ page })

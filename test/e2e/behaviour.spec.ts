@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { listNavigationSteps } from './navigationSteps';
 import { openPreview } from './preview';
-import { listTourSteps } from './screenTour';
 
 test('acceptance check 6, tracker tick: Fajr and Dhuhr give 2/5 across a reload', async ({
   page,
@@ -78,7 +78,7 @@ test('no screen sends a request to another host or logs an error', async ({ page
   page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
   await openPreview(page);
 
-  for (const { control } of listTourSteps(page, 'en')) await control.click();
+  for (const { control } of listNavigationSteps(page, 'en')) await control.click();
 
   expect(faults).toEqual([]);
 });

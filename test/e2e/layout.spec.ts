@@ -3,8 +3,8 @@ import { expect, test } from '@playwright/test';
 import { LANGUAGES } from '@/lib/languages';
 
 import { applyFontScale, listSmallTargets, listTextFaults } from './layoutChecks';
+import { listNavigationSteps } from './navigationSteps';
 import { openPreview } from './preview';
-import { listTourSteps } from './screenTour';
 
 const DISPLAYS = [
   { width: 390, height: 844, fontScale: 1 },
@@ -23,7 +23,7 @@ for (const language of LANGUAGES) {
       await applyFontScale(page, fontScale);
       const faults = new Set();
 
-      for (const { screenName, control } of listTourSteps(page, language)) {
+      for (const { screenName, control } of listNavigationSteps(page, language)) {
         await control.click();
         if (!screenName) continue;
         await expect(page.getByRole('progressbar')).toHaveCount(0);

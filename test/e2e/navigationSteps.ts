@@ -3,14 +3,14 @@ import type { Locator, Page } from '@playwright/test';
 import { createTranslator } from '@/i18n/createTranslator';
 import type { Language } from '@/lib/languages';
 
-export interface TourStep {
+export interface NavigationStep {
   /** What the click opens. It is absent for a step that only navigates. */
   screenName?: string;
   control: Locator;
 }
 
 /** Returns the clicks that lead from Today through every screen and sheet. */
-export function listTourSteps(page: Page, language: Language): TourStep[] {
+export function listNavigationSteps(page: Page, language: Language): NavigationStep[] {
   const t = createTranslator(language);
   const findControl = (role: Parameters<Page['getByRole']>[0], name: string) =>
     page.getByRole(role, { name }).last();

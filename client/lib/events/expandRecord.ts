@@ -95,7 +95,8 @@ function listRuleStarts(
     startMs: window.startMs - durationMs - DAY_MS,
     endMs: window.endMs + DAY_MS,
   };
-  const rule = parseRecurrenceRule(ruleText, start.timezone);
+  // An all-day series ends on the date that UNTIL names, without a timezone conversion.
+  const rule = parseRecurrenceRule(ruleText, start.isDate ? 'UTC' : start.timezone);
   return expandRecurrenceRule(rule, start.wallTimeMs, wallTimeWindow).map((wallTimeMs) => ({
     ...start,
     wallTimeMs,

@@ -56,6 +56,17 @@ test('a date-only UNTIL covers its whole day', () => {
   ]);
 });
 
+test('an all-day series ends on the date of an UNTIL in UTC', () => {
+  const lines = [
+    'UID:a',
+    'SUMMARY:Camp',
+    'DTSTART;VALUE=DATE:20270315',
+    'RRULE:FREQ=DAILY;UNTIL=20270316T235959Z',
+  ];
+
+  expect(listStarts(lines)).toEqual(['03-15', '03-16']);
+});
+
 test('an UNTIL before DTSTART gives no occurrence', () => {
   expect(listStarts([...SERIES, 'RRULE:FREQ=WEEKLY;UNTIL=20270314T225959Z'])).toEqual([]);
 });

@@ -24,6 +24,11 @@ export interface TownTable {
   towns: string[];
 }
 
+export interface PlaceTables {
+  postalTables: Record<PostalCountry, PostalTable>;
+  townTable: TownTable;
+}
+
 export interface Place extends Coordinates {
   name: string;
   countryName?: Record<Language, string>;

@@ -1,8 +1,8 @@
-import { POSTAL_TABLES, TOWN_TABLE } from '@/services/device/postalTables';
+import { placeTables } from '@/services/device/placeTables';
 
 import { createTownIndex, findNearestTown, findTowns, findUnambiguousTown } from './townIndex';
 
-const townIndex = createTownIndex(TOWN_TABLE, POSTAL_TABLES);
+const townIndex = createTownIndex(placeTables);
 
 test.each([
   ['MUNCHEN', 'München'],
@@ -26,9 +26,11 @@ test('findUnambiguousTown returns null for a name that two cities share', () => 
 });
 
 test('findNearestTown names the town at a position', () => {
-  expect(findNearestTown(townIndex, { latitude: 43.8563, longitude: 18.38 }).name).toBe('Sarajevo');
+  expect(findNearestTown(placeTables, { latitude: 43.8563, longitude: 18.38 }).name).toBe(
+    'Sarajevo',
+  );
 });
 
 test('findNearestTown returns null at sea', () => {
-  expect(findNearestTown(townIndex, { latitude: 48, longitude: -30 })).toBeNull();
+  expect(findNearestTown(placeTables, { latitude: 48, longitude: -30 })).toBeNull();
 });

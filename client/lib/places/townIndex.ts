@@ -5,8 +5,7 @@ import {
   createPostalPlace,
   type Place,
   POSTAL_COUNTRIES,
-  type PostalCountry,
-  type PostalTable,
+  type PlaceTables,
   type TownTable,
 } from './places';
 
@@ -45,18 +44,25 @@ function parseTownRow(row: string, countryNames: TownTable['countryNames']): Ind
   };
 }
 
-/** The large cities come first, which ranks them above villages that match equally well. */
-export function createTownIndex(
-  { towns, countryNames }: TownTable,
-  postalTables: Record<PostalCountry, PostalTable>,
-): TownIndex {
-  const postalEntries = POSTAL_COUNTRIES.flatMap((country) =>
-    Object.entries(postalTables[country]).map(([postalCode, entry]) => ({
-      place: createPostalPlace(postalCode, entry, countryNames[country]),
-      keys: `|${createSearchKey(entry.label)}|`,
-    })),
+function listPostalPlaces({ townTable, postalTables }: PlaceTables): Place[] {
+  return POSTAL_COUNTRIES.flatMap((country) =>
+    Object.entries(postalTables[country]).map(([postalCode, entry]) =>
+      createPostalPlace(postalCode, entry, townTable.countryNames[country]),
+    ),
   );
-  return towns.map((row) => parseTownRow(row, countryNames)).concat(postalEntries);
+}
+
+function listTownEntries({ towns, countryNames }: TownTable): IndexEntry[] {
+  return towns.map((row) => parseTownRow(row, countryNames));
+}
+
+/** The large cities come first, which ranks them above villages that match equally well. */
+export function createTownIndex(tables: PlaceTables): TownIndex {
+  const postalEntries = listPostalPlaces(tables).map((place) => ({
+    place,
+    keys: `|${createSearchKey(place.name)}|`,
+  }));
+  return [...listTownEntries(tables.townTable), ...postalEntries];
 }
 
 function isSameTown(listed: IndexEntry, candidate: IndexEntry): boolean {
@@ -90,13 +96,14 @@ export function findTowns(index: TownIndex, query: string): Place[] {
 }
 
 /** Returns null if no town is within 30 km. */
-export function findNearestTown(index: TownIndex, coordinates: Coordinates): Place | null {
-  const [nearest] = index
+export function findNearestTown(tables: PlaceTables, coordinates: Coordinates): Place | null {
+  const towns = listTownEntries(tables.townTable).map(({ place }) => place);
+  const [nearest] = [...towns, ...listPostalPlaces(tables)]
     .filter(
-      ({ place }) =>
+      (place) =>
         Math.abs(place.latitude - coordinates.latitude) * KM_PER_LATITUDE_DEGREE < NEARBY_KM,
     )
-    .map(({ place }) => ({ place, distanceKm: calculateDistanceKm(place, coordinates) }))
+    .map((place) => ({ place, distanceKm: calculateDistanceKm(place, coordinates) }))
     .filter(({ distanceKm }) => distanceKm < NEARBY_KM)
     .sort((left, right) => left.distanceKm - right.distanceKm);
   return nearest?.place ?? null;

@@ -1,6 +1,6 @@
 import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
 import { parseClockTime } from '@/lib/time/clockTime';
-import { addDays, isFriday, type IsoDate } from '@/lib/time/isoDate';
+import { addDays, isFridayDate, type IsoDate } from '@/lib/time/isoDate';
 import { createZonedInstant, getDstOffsetMinutes } from '@/lib/time/timezone';
 
 import type { PrayerOccurrence } from './prayerPeriod';
@@ -13,7 +13,7 @@ export interface Congregation {
 
 /** Returns date itself if it is a Friday. */
 export function getNextFriday(date: IsoDate): IsoDate {
-  return isFriday(date) ? date : getNextFriday(addDays(date, 1));
+  return isFridayDate(date) ? date : getNextFriday(addDays(date, 1));
 }
 
 /** Returns the start of each sitting on friday, in the order of the config. */
@@ -33,7 +33,7 @@ export function findCongregation(
   config: MosqueConfig,
   { prayer, date, iqamaTime }: PrayerOccurrence,
 ): Congregation | null {
-  if (prayer === 'dhuhr' && isFriday(date)) {
+  if (prayer === 'dhuhr' && isFridayDate(date)) {
     return {
       kind: 'juma',
       times: listJumaTimes(config, date).sort((left, right) => left.getTime() - right.getTime()),

@@ -31,7 +31,7 @@ export function findTimetableDay(timetable: Timetable, date: IsoDate): Timetable
  * Returns minutes relative to the midnight that starts the prayer's date. An evening prayer with
  * a morning time is on the next day, and a Fajr with an evening time on the previous one.
  */
-export function parsePrayerClockTime(prayer: PrayerKey, clockTime: ClockTime): number {
+function parsePrayerClockTime(prayer: PrayerKey, clockTime: ClockTime): number {
   const minuteOfDay = parseClockTime(clockTime);
   const isEveningPrayer = prayer === 'maghrib' || prayer === 'isha';
   if (isEveningPrayer && minuteOfDay < NOON_MINUTE) return minuteOfDay + MINUTES_PER_DAY;

@@ -3,12 +3,12 @@ import { listJumaTimes } from '@/lib/prayer/congregation';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
 import {
   isObligatoryPrayer,
-  type ObligatoryPrayer,
+  type PrayerOnDate,
   PRAYER_KEYS,
   type PrayerKey,
 } from '@/lib/prayer/prayerKeys';
 import { addMinutes } from '@/lib/time/durations';
-import { addDays, isFriday, type IsoDate, listDates } from '@/lib/time/isoDate';
+import { addDays, isFridayDate, type IsoDate, listDates } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';
 
 import { getJumaSittingIndex, type ReminderSettings } from './reminderSettings';
@@ -16,11 +16,6 @@ import { getJumaSittingIndex, type ReminderSettings } from './reminderSettings';
 // iOS keeps at most 64 pending notifications.
 const MAX_PENDING_REMINDERS = 60;
 const OCCURRENCES_PER_PRAYER = 7;
-
-export interface PrayerOnDate {
-  prayer: ObligatoryPrayer;
-  date: IsoDate;
-}
 
 export interface PlannedReminder {
   notificationId: string;
@@ -71,7 +66,7 @@ export function planReminders(
         .slice(0, OCCURRENCES_PER_PRAYER),
   );
   const jumaReminders = dates
-    .filter((date) => settings.jumaEnabled && isFriday(date))
+    .filter((date) => settings.jumaEnabled && isFridayDate(date))
     .flatMap((friday) => {
       const jumaTimes = listJumaTimes(config, friday);
       const time = jumaTimes[getJumaSittingIndex(settings, jumaTimes.length)];

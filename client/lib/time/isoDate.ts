@@ -38,7 +38,7 @@ export function parseIsoDate(date: IsoDate): DateParts {
   };
 }
 
-export function countDaysInMonth(year: number, month: number): number {
+function countDaysInMonth(year: number, month: number): number {
   return (Date.UTC(year, month, 1) - Date.UTC(year, month - 1, 1)) / DAY_MS;
 }
 
@@ -77,7 +77,7 @@ export function getWeekdayIndex(date: IsoDate): number {
   return getEpochDayWeekdayIndex(convertToEpochDay(date));
 }
 
-export function isFriday(date: IsoDate): boolean {
+export function isFridayDate(date: IsoDate): boolean {
   return getWeekdayIndex(date) === FRIDAY_INDEX;
 }
 

@@ -6,7 +6,7 @@ import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 /** Returns the sentences that tell a member how the mosque's times are determined. */
 export function describeTimeSources(
   config: MosqueConfig,
-  { t, formatDate, formatNumber, formatSignedNumber }: Localizer,
+  { t, formatDate, formatDecimal, formatSignedNumber }: Localizer,
 ): string[] {
   const { timetableRange, calcMethod, offsets } = config;
   const offsetLabels = PRAYER_KEYS.filter((prayer) => offsets[prayer] !== 0).map(
@@ -19,10 +19,10 @@ export function describeTimeSources(
         last: formatDate(timetableRange.last, 'longDate'),
       }),
     t('about.method', { method: t(`about.methods.${calcMethod}`) }),
-    t('about.angle', { prayer: t('prayers.fajr'), degrees: formatNumber(config.fajrAngle) }),
+    t('about.angle', { prayer: t('prayers.fajr'), degrees: formatDecimal(config.fajrAngle) }),
     calcMethod === 'UmmAlQura'
       ? t('about.ishaInterval')
-      : t('about.angle', { prayer: t('prayers.isha'), degrees: formatNumber(config.ishaAngle) }),
+      : t('about.angle', { prayer: t('prayers.isha'), degrees: formatDecimal(config.ishaAngle) }),
     t(`about.highLatitude.${config.highLatitudeRule}`),
     t(`about.asrFactor${config.asrFactor}`),
     offsetLabels.length > 0 ? t('about.offsets', { offsets: joinLabel(offsetLabels) }) : null,

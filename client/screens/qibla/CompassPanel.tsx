@@ -28,7 +28,7 @@ export function CompassPanel({
   coordinates,
   qibla: { bearingDegrees, distanceKm },
 }: Props): ReactNode {
-  const { t, formatNumber } = useLocalizer();
+  const { t, formatDecimal } = useLocalizer();
   const { headingDegrees, state } = useCompassGuidance(coordinates, bearingDegrees);
   const guidance = typeof state === 'string' ? null : state;
   const roundedDistanceKm = Number(distanceKm.toFixed(distanceKm < 10 ? 1 : 0));
@@ -53,7 +53,7 @@ export function CompassPanel({
         </AppText>
       </View>
       <View style={styles.facts}>
-        <AppText>{t('qibla.distance', { distance: formatNumber(roundedDistanceKm) })}</AppText>
+        <AppText>{t('qibla.distance', { distance: formatDecimal(roundedDistanceKm) })}</AppText>
         {guidance && (
           <Badge
             tone={ACCURACY_TONES[guidance.accuracy]}

@@ -9,7 +9,7 @@ import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { type DayTimes, isOutsideTimetable } from '@/lib/prayer/getDayTimes';
 import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
-import { getWeekdayIndex, isFriday, type IsoDate } from '@/lib/time/isoDate';
+import { getWeekdayIndex, isFridayDate, type IsoDate } from '@/lib/time/isoDate';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -71,7 +71,7 @@ export function MonthTableRow({ dayTimes, isToday, onSelect, onLayout }: Props):
       onLayout={onLayout}
       style={[
         styles.row,
-        isFriday(date) && { backgroundColor: palette.greenTint },
+        isFridayDate(date) && { backgroundColor: palette.greenTint },
         holidayName !== null && { backgroundColor: palette.goldTint },
         isToday && { backgroundColor: palette.highlight },
       ]}
@@ -91,7 +91,7 @@ export function MonthTableRow({ dayTimes, isToday, onSelect, onLayout }: Props):
         {cells.map(({ prayer, time }) => (
           <AppText
             key={prayer}
-            variant={isFriday(date) ? 'cellStrong' : 'cell'}
+            variant={isFridayDate(date) ? 'cellStrong' : 'cell'}
             color={textColor}
             isCentered
             style={styles.timeCell}

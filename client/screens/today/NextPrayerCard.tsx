@@ -11,8 +11,8 @@ import { SPACING } from '@/theme/metrics';
 
 import { ClockDial } from './ClockDial';
 import { CongregationCountdown } from './CongregationCountdown';
-import { Countdown } from './Countdown';
 import { DayCard } from './DayCard';
+import { PrayerCountdown } from './PrayerCountdown';
 
 const MIN_CLOCK_SIZE = 64;
 
@@ -43,7 +43,7 @@ export function NextPrayerCard({ period: { previous, next } }: Props): ReactNode
             </AppText>
             {fastingLabel && <Badge tone="gold" label={t(`fasting.${fastingLabel}`)} />}
           </View>
-          <Countdown target={next.time} />
+          <PrayerCountdown target={next.time} />
         </View>
         <View
           aria-hidden

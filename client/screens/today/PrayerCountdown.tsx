@@ -18,7 +18,7 @@ interface Props {
   target: Date;
 }
 
-export function Countdown({ target }: Props): ReactNode {
+export function PrayerCountdown({ target }: Props): ReactNode {
   const { t } = useLocalizer();
   const now = useCurrentTime(SECOND_MS);
   const { hours, minutes, seconds } = splitSeconds(countUnitsUntil(target, now, SECOND_MS));

@@ -24,7 +24,7 @@ export function ReminderBell({ prayer, isHighlighted }: Props): ReactNode {
   const isOn = useCanNotify() && isEnabled;
   const offColor = isHighlighted ? 'onGreen' : 'secondaryText';
 
-  function toggleReminder(): void {
+  function toggleBell(): void {
     services.haptics.playLightImpact();
     void reminders.setPrayerEnabled(prayer, !isOn);
   }
@@ -34,7 +34,7 @@ export function ReminderBell({ prayer, isHighlighted }: Props): ReactNode {
       role="switch"
       aria-label={t('today.reminderFor', { prayer: t(`prayers.${prayer}`) })}
       aria-checked={isOn}
-      onPress={toggleReminder}
+      onPress={toggleBell}
       style={styles.centered}
     >
       <View style={[styles.centered, styles.tile, isOn && { backgroundColor: palette.gold }]}>

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { TapTarget } from '@/components/TapTarget';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
-import type { PrayerOnDate } from '@/lib/reminders/planReminders';
+import type { PrayerOnDate } from '@/lib/prayer/prayerKeys';
 import { prayerRowStyles } from '@/theme/prayerRowStyles';
 import { usePalette } from '@/theme/usePalette';
 

@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function StatisticTiles({ statistics }: Props): ReactNode {
-  const { t, formatNumber } = useLocalizer();
+  const { t, formatDecimal } = useLocalizer();
   const tiles = [
     {
       icon: 'leaf-outline',
@@ -29,12 +29,12 @@ export function StatisticTiles({ statistics }: Props): ReactNode {
     {
       icon: 'checkmark-done-outline',
       label: t('tracker.completeDays'),
-      value: formatNumber(statistics.completeDayCount),
+      value: formatDecimal(statistics.completeDayCount),
     },
     {
       icon: 'moon-outline',
       label: t('tracker.loggedPrayers'),
-      value: formatNumber(statistics.loggedPrayerCount),
+      value: formatDecimal(statistics.loggedPrayerCount),
     },
   ] as const;
 

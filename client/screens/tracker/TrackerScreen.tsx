@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -13,6 +13,8 @@ export function TrackerScreen(): ReactNode {
   const { t, formatDate } = useLocalizer();
   const period = usePrayerPeriod();
   const { today, previous } = period;
+  // The summary starts off screen, so it renders after the ring and the rows.
+  const isSummaryMounted = useDeferredValue(true, false);
   return (
     <ScreenFrame title={t('tracker.title')} subtitle={formatDate(today, 'shortDate')}>
       <ScrollContent>
@@ -26,7 +28,7 @@ export function TrackerScreen(): ReactNode {
           />
         )}
         <DayEditor date={today} period={period} />
-        <TrackerSummary period={period} />
+        {isSummaryMounted && <TrackerSummary period={period} />}
       </ScrollContent>
     </ScreenFrame>
   );

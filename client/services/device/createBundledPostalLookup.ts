@@ -1,4 +1,4 @@
-import { createPostalPlace } from '@/lib/places/places';
+import { createPostalPlace, type PlaceTables } from '@/lib/places/places';
 import {
   createTownIndex,
   findNearestTown,
@@ -7,23 +7,23 @@ import {
 } from '@/lib/places/townIndex';
 import type { PostalLookup } from '@/services/PostalLookup';
 
-async function loadTownIndex(): Promise<TownIndex> {
-  const { POSTAL_TABLES, TOWN_TABLE } = await import('./postalTables');
-  return createTownIndex(TOWN_TABLE, POSTAL_TABLES);
+async function loadTables(): Promise<PlaceTables> {
+  return (await import('./placeTables')).placeTables;
 }
 
-/** The tables are loaded on first use. */
+/** The tables are loaded on first use, and indexed on the first search by name. */
 export function createBundledPostalLookup(): PostalLookup {
   let townIndex: Promise<TownIndex> | undefined;
-  const getTownIndex = (): Promise<TownIndex> => (townIndex ??= loadTownIndex());
 
   return {
     async findPostalCode(country, postalCode) {
-      const { POSTAL_TABLES } = await import('./postalTables');
-      const entry = POSTAL_TABLES[country][postalCode];
+      const entry = (await loadTables()).postalTables[country][postalCode];
       return entry ? createPostalPlace(postalCode, entry) : null;
     },
-    findTowns: async (query) => findTowns(await getTownIndex(), query),
-    findNearestTown: async (coordinates) => findNearestTown(await getTownIndex(), coordinates),
+    async findTowns(query) {
+      townIndex ??= loadTables().then(createTownIndex);
+      return findTowns(await townIndex, query);
+    },
+    findNearestTown: async (coordinates) => findNearestTown(await loadTables(), coordinates),
   };
 }
