@@ -1,7 +1,9 @@
 import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
 import { formatHijriMonth } from '@/lib/hijri/monthStarts';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
+import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 import { addDays, convertFromEpochDay, type IsoDate, listDates } from '@/lib/time/isoDate';
+import { formatZonedClockTime } from '@/lib/time/timezone';
 
 import { checkBankAccount } from './checkBankAccount';
 import { checkIqamaRules, listIqamaWarnings, listJumaWarnings } from './checkCongregationTimes';
@@ -19,6 +21,15 @@ function listShiftedMonthNotes({ monthStartOverrides, hijriMonthStarts }: Mosque
     );
 }
 
+/** Lets staff notice wrong coordinates, which no rule can detect. */
+function formatTimesForComparison(config: MosqueConfig, date: IsoDate): string {
+  const { times } = getDayTimes(config, date);
+  const labels = PRAYER_KEYS.map(
+    (prayer) => `${prayer} ${formatZonedClockTime(times[prayer], config.timezone)}`,
+  );
+  return `Times on ${date}: ${labels.join(', ')}.`;
+}
+
 /** Checks a year from today. Returns the lines of the report, or throws an InputError. */
 export function createConfigReport(config: MosqueConfig, today: IsoDate): string[] {
   const range = { first: today, last: addDays(today, CHECKED_DAY_COUNT) };
@@ -34,6 +45,7 @@ export function createConfigReport(config: MosqueConfig, today: IsoDate): string
     ...listIqamaWarnings(config, days),
     ...listTimetableNotes(config, today),
     ...listShiftedMonthNotes(config),
+    formatTimesForComparison(config, today),
     `The configuration of ${config.name} is valid. Checked the times from ${range.first} to ${range.last}.`,
   ];
 }

@@ -15,8 +15,8 @@ export async function applyFontScale(page: Page, fontScale: number) {
   );
   await page.addStyleTag({ content: rules.join('') });
 
-  const prayerName = page.getByRole('group').locator('[style*="Cairo"]').first();
-  await expect(prayerName).toHaveCSS('font-size', `${16 * fontScale}px`);
+  const caption = page.locator('[style*="font-size: 12px"]').first();
+  await expect(caption).toHaveCSS('font-size', `${12 * fontScale}px`);
 }
 
 /** Returns a description of each visible text that overflows, breaks in a word or is a raw key. */
