@@ -18,6 +18,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
 }));
 
 const LABELS = { prayerChannel: 'Gebete', jumaChannel: 'Freitag', prayedAction: 'Gebetet' };
@@ -32,7 +33,10 @@ const NOTIFICATION = {
 };
 
 function createResponse(actionIdentifier, data) {
-  return { actionIdentifier, notification: { request: { content: { data } } } };
+  return {
+    actionIdentifier,
+    notification: { request: { identifier: 'asr-2027-01-07', content: { data } } },
+  };
 }
 
 async function captureScheduleRequest(overrides) {
@@ -165,4 +169,14 @@ test.each([
   Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](response);
 
   expect(listener.mock.calls).toEqual([[{ action: 'open' }]]);
+});
+
+test('a notification is dismissed after its Prayed action', () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    createResponse('prayed', PRAYED_TARGET),
+  );
+
+  createDeviceReminderScheduler().subscribeToResponses(jest.fn());
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('asr-2027-01-07');
 });

@@ -94,6 +94,8 @@ function subscribeToResponses(listener: (response: ReminderResponse) => void): U
   function handleResponse(response: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
     listener(parseResponse(response));
+    // Android leaves a notification in the tray after a tap on its action.
+    void Notifications.dismissNotificationAsync(response.notification.request.identifier);
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

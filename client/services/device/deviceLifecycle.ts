@@ -6,7 +6,11 @@ export const deviceLifecycle: AppLifecycle = {
   // The screen is still visible in iOS's "inactive" state, for example under a permission prompt.
   isInForeground: () => AppState.currentState !== 'background',
   subscribeToChanges(listener) {
-    const subscription = AppState.addEventListener('change', listener);
+    // "inactive" also precedes suspension and termination. A reminder sync that started then
+    // could be stopped between cancelling and scheduling.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'inactive') listener();
+    });
     return () => subscription.remove();
   },
 };
