@@ -12,6 +12,7 @@ test.each([
   'February 9th, 2027',
   '09 Şubat 2027 Salı',
   'mar. 9 févr. 2027',
+  '9 févr. 2027 mar.',
   'utorak, 9. februara 2027.',
   '٩ شباط ٢٠٢٧',
 ])('parseDateText reads "%s" as 9 February 2027', (text) => {

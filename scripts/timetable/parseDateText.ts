@@ -66,7 +66,11 @@ export function listNumbers(text: string): number[] {
 export function parseDateText(text: string): DateParts | null {
   // A spreadsheet may append the time 00:00:00.
   const numbers = listNumbers(text.replace(/[ T]0?0:00(:00)?$/, ''));
-  const namedMonth = numbers.length === 2 ? findNamedMonth(text) : undefined;
+  // A word after the year is a weekday, even if it looks like a month (Bosnian "sub").
+  const namedMonth =
+    numbers.length === 2
+      ? findNamedMonth(convertToLatinDigits(text).replace(/\D+$/, ''))
+      : undefined;
   const [first, month, last, ...excess] = namedMonth
     ? [numbers[0], namedMonth, numbers[1]]
     : numbers;
