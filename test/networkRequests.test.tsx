@@ -10,6 +10,7 @@ jest.mock('expo/fetch', () => ({ fetch: jest.fn(() => Promise.resolve({ status: 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('expo-calendar/legacy', () => ({}));
 jest.mock('expo-location/next', () => ({}));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 test('the calendar feed is the only request, and it carries no credentials', async () => {

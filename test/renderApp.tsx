@@ -32,7 +32,7 @@ export async function renderApp({
   }
   await render(<App runtime={runtime} fontLoading={loadAppFonts()} />, { wrapper });
   await runAndSettle();
-  await runAndSettle(() => new Promise(requestAnimationFrame));
+  await runAndSettle(() => jest.runOnlyPendingTimers());
   return services;
 }
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
+import { act, Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { pressControl, renderApp, runAndSettle, runInBackground } from '@test/renderApp';
+import { pressControl, renderApp, runInBackground } from '@test/renderApp';
 
 import { createFlatSample } from '../../../dev/fakes/FakeCompassSensor';
 
@@ -21,7 +21,7 @@ async function renderCompass(options = {}) {
 /** Emits enough samples for the low-pass filter to settle. */
 function turnPhone({ compassSensor }, headingDegrees, field = BERLIN_FIELD) {
   const samples = Array(40).fill(createFlatSample(headingDegrees, field));
-  return runAndSettle(() => samples.forEach((sample) => compassSensor.samples.emitValue(sample)));
+  act(() => samples.forEach((sample) => compassSensor.samples.emitValue(sample)));
 }
 
 test.each([
@@ -31,7 +31,7 @@ test.each([
 ])('a heading of %i° shows and announces "%s"', async (headingDegrees, expectedHint) => {
   const services = await renderCompass();
 
-  await turnPhone(services, headingDegrees);
+  turnPhone(services, headingDegrees);
 
   expect(screen.getByText(expectedHint)).toBeVisible();
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[expectedHint]]);
@@ -40,7 +40,7 @@ test.each([
 test('reaching alignment plays one haptic despite a tremor', async () => {
   const services = await renderCompass();
 
-  for (const headingDegrees of [90, 137, 141, 137]) await turnPhone(services, headingDegrees);
+  for (const headingDegrees of [90, 137, 141, 137]) turnPhone(services, headingDegrees);
 
   expect(services.haptics.impactCount).toBe(1);
 });
@@ -48,7 +48,7 @@ test('reaching alignment plays one haptic despite a tremor', async () => {
 test('low accuracy shows the figure-8 hint and never claims alignment', async () => {
   const services = await renderCompass();
 
-  await turnPhone(services, 137, { ...BERLIN_FIELD, horizontalMicrotesla: 80 });
+  turnPhone(services, 137, { ...BERLIN_FIELD, horizontalMicrotesla: 80 });
 
   expect(screen.getByText(/^Move the phone in a figure-8/)).toBeVisible();
   expect(screen.queryByText('You are facing the Qibla')).toBeNull();
@@ -59,13 +59,13 @@ test('a sample causes a render only when the hint changes', async () => {
   const services = await renderCompass({
     wrapper: (props) => <Profiler id="app" onRender={onRender} {...props} />,
   });
-  await turnPhone(services, 10);
+  turnPhone(services, 10);
   onRender.mockClear();
 
-  await turnPhone(services, 100);
+  turnPhone(services, 100);
   expect(onRender).not.toHaveBeenCalled();
 
-  await turnPhone(services, 180);
+  turnPhone(services, 180);
   expect(onRender).toHaveBeenCalled();
 });
 

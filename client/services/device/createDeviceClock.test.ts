@@ -1,7 +1,6 @@
 import { createDeviceClock } from './createDeviceClock';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-07T10:00:42.300Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-07T10:00:42.300Z')));
 
 test('ticks are aligned to multiples of intervalMs', () => {
   const clock = createDeviceClock();

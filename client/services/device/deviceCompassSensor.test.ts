@@ -13,8 +13,6 @@ jest.mock('expo-sensors', () => {
   return { Accelerometer: createSensor(), Magnetometer: createSensor() };
 });
 
-jest.useFakeTimers();
-
 function emitFlatReadings() {
   Accelerometer.addListener.mock.calls[0][0]({
     x: 0,
