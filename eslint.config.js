@@ -74,6 +74,7 @@ module.exports = defineConfig([
       ],
       // It misses types and enums; tsc checks the same.
       'import/namespace': 'off',
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
     },
   },

@@ -26,8 +26,9 @@ function importTimetable(filePaths: string[], options: CommonOptions & ImportOpt
   );
   const importedDays = importRows(rows, config, options);
   const importedRange = findTimetableRange(importedDays);
-  if (!importedRange)
+  if (!importedRange) {
     throw new InputError(`${filePaths.join(', ')}: no row has a date in ${options.year}`);
+  }
 
   const timetable = { ...config.timetable, ...importedDays };
   const sortedEntries = Object.entries(timetable).sort(([left], [right]) =>

@@ -66,8 +66,9 @@ class SimulatedPhone {
     const now = this.services.clock.getNow();
     const date = addDays(getZonedDate(now, config.timezone), -daysAgo);
     if (!flag) this.expectedTicks.delete(`${date} ${prayer}`);
-    else if (getDayTimes(config, date).times[prayer] <= now)
+    else if (getDayTimes(config, date).times[prayer] <= now) {
       this.expectedTicks.add(`${date} ${prayer}`);
+    }
     await this.runtime.stores.prayerLogs.setPrayerDone({ date, prayer }, flag);
   }
 

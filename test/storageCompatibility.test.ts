@@ -6,8 +6,9 @@ import { launchRuntime } from './launchRuntime';
 test('every store loads its complete value from format version 1', async () => {
   const services = createFakeServices('2027-01-07T10:00:00+01:00');
   services.eventsSource.isOffline = true;
-  for (const [key, value] of Object.entries(version1))
+  for (const [key, value] of Object.entries(version1)) {
     services.storage.texts.set(key, JSON.stringify(value));
+  }
 
   const { stores } = await launchRuntime(services);
 

@@ -17,8 +17,9 @@ export function usePrayerPeriod(): PrayerPeriod {
     calculatePrayerPeriod(config, services.clock.getNow()),
   );
   useClockTicks(MINUTE_MS, (now) => {
-    if (!isInPrayerPeriod(period, now, config.timezone))
+    if (!isInPrayerPeriod(period, now, config.timezone)) {
       setPeriod(calculatePrayerPeriod(config, now));
+    }
   });
   return period;
 }

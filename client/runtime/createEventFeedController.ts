@@ -46,8 +46,9 @@ export function createEventFeedController({
 
   async function refreshStaleEvents(): Promise<void> {
     const cache = eventCache.getState().data;
-    if (!cache || !isYoungerThan(cache.fetchedAt, MAX_CACHE_AGE_MS, clock.getNow()))
+    if (!cache || !isYoungerThan(cache.fetchedAt, MAX_CACHE_AGE_MS, clock.getNow())) {
       await refreshEvents();
+    }
   }
 
   return { status, refreshEvents, refreshStaleEvents };

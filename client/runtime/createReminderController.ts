@@ -87,8 +87,9 @@ export function createReminderController({
 
   function applyJumaDefault(): void {
     const { data, isLoaded } = reminderSettings.getState();
-    if (isLoaded && data.jumaEnabled === null)
+    if (isLoaded && data.jumaEnabled === null) {
       void updateFields(reminderSettings, { jumaEnabled: true });
+    }
   }
 
   async function runSync(): Promise<void> {

@@ -8,8 +8,9 @@ import { createSampleFeed } from './createSampleFeed';
 export function createFakeFetch(network: string | null, clock: Clock, timezone: string): FetchFeed {
   return async (_url, { signal }) => {
     if (network === 'offline') throw new TypeError('Network request failed');
-    if (network === 'slow')
+    if (network === 'slow') {
       await new Promise((_, reject) => signal.addEventListener('abort', reject));
+    }
     return new Response(createSampleFeed(getZonedDate(clock.getNow(), timezone)));
   };
 }

@@ -13,10 +13,11 @@ export function checkTimetable(config: MosqueConfig): void {
   for (const date of Object.keys(config.timetable)) {
     const day = findTimetableDay(config.timetable, date);
     const fault = day && findSolarFault(config, date, day);
-    if (fault)
+    if (fault) {
       throw new InputError(
         `${TIMETABLE_FILE_NAME}: ${date}.${fault.prayer} "${day[fault.prayer]}" ${fault.problem}.`,
       );
+    }
   }
 }
 

@@ -39,7 +39,8 @@ export function formatDroppedRecord({ uid, title, reason }: DroppedRecord): stri
 
 export function formatFeedFailure(failure: EventsFailure): string {
   if (failure.status !== 'httpError') return FAILURE_MESSAGES[failure.status];
-  if (failure.statusCode !== 404)
+  if (failure.statusCode !== 404) {
     return `Google Calendar answered with HTTP status ${failure.statusCode}`;
+  }
   return 'the calendar is not public, or the ID is wrong (HTTP status 404). In its settings, enable "Make available to public".';
 }

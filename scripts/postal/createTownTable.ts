@@ -20,14 +20,21 @@ function isListed({ country, population, isCapital, isDistrict }: GazetteerPlace
 }
 
 function listAliases(place: GazetteerPlace): string[] {
-  const hasAliases = place.isCapital || place.population >= MIN_ALIAS_POPULATION || ALIAS_COUNTRIES.includes(place.country);
+  const hasAliases =
+    place.isCapital ||
+    place.population >= MIN_ALIAS_POPULATION ||
+    ALIAS_COUNTRIES.includes(place.country);
   return hasAliases ? place.alternateNames.filter((name) => ALIAS_PATTERN.test(name)) : [];
 }
 
 /** Prefers the postal tables' "München" to GeoNames' "Munich". */
 function getLocalName(place: GazetteerPlace, postalRecords: LocatedRecord[]): string {
   if (!ALIAS_COUNTRIES.includes(place.country)) return place.name;
-  const record = postalRecords.find(({ label, coordinates }) => place.alternateNames.includes(label) && calculateDistanceKm(place, coordinates) < SAME_CITY_KM);
+  const record = postalRecords.find(
+    ({ label, coordinates }) =>
+      place.alternateNames.includes(label) &&
+      calculateDistanceKm(place, coordinates) < SAME_CITY_KM,
+  );
   return record?.label ?? place.name;
 }
 
@@ -36,15 +43,29 @@ function formatTownRow(place: GazetteerPlace, postalRecords: LocatedRecord[]): s
   const keys = new Set([name, place.name, ...listAliases(place)].map(createSearchKey));
   // Several large cities of the United States share a name.
   const label = place.country === 'US' ? `${name}, ${place.region}` : name;
-  return [label, place.country, place.latitude.toFixed(2), place.longitude.toFixed(2), ...keys].join('|');
+  return [
+    label,
+    place.country,
+    place.latitude.toFixed(2),
+    place.longitude.toFixed(2),
+    ...keys,
+  ].join('|');
 }
 
-export function createTownTable(gazetteer: GazetteerPlace[], postalRecords: LocatedRecord[]): TownTable {
-  const places = gazetteer.filter(isListed).sort((left, right) => right.population - left.population);
+export function createTownTable(
+  gazetteer: GazetteerPlace[],
+  postalRecords: LocatedRecord[],
+): TownTable {
+  const places = gazetteer
+    .filter(isListed)
+    .sort((left, right) => right.population - left.population);
   const countries = [...new Set(places.map(({ country }) => country))].sort();
   return {
     countryNames: createRecord(countries, (country) =>
-      createRecord(LANGUAGES, (language) => new Intl.DisplayNames(language, { type: 'region' }).of(country) ?? country),
+      createRecord(
+        LANGUAGES,
+        (language) => new Intl.DisplayNames(language, { type: 'region' }).of(country) ?? country,
+      ),
     ),
     towns: places.map((place) => formatTownRow(place, postalRecords)),
   };

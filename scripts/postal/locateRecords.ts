@@ -27,7 +27,10 @@ function hasSameName({ label }: PostalRecord, { name, alternateNames }: Gazettee
 
 function createPlaceFinder(places: GazetteerPlace[]): (record: PostalRecord) => GazetteerPlace[] {
   const namedPlaces = places.flatMap((place) =>
-    [...new Set([place.name, ...place.alternateNames].map(createSearchKey))].map((key) => ({ key, place })),
+    [...new Set([place.name, ...place.alternateNames].map(createSearchKey))].map((key) => ({
+      key,
+      place,
+    })),
   );
   const placesByKey = groupByKey(namedPlaces, ({ key }) => key);
 
@@ -38,25 +41,42 @@ function createPlaceFinder(places: GazetteerPlace[]): (record: PostalRecord) => 
       .find((matches) => matches.length > 0) ?? [];
 }
 
-function copyNeighbourPosition(record: PostalRecord, locatedRecords: LocatedRecord[]): LocatedRecord {
+function copyNeighbourPosition(
+  record: PostalRecord,
+  locatedRecords: LocatedRecord[],
+): LocatedRecord {
   const [coordinates] = listNeighbours(locatedRecords, record.code);
   if (!coordinates) throw new Error(`Postal code ${record.code} has no located neighbour`);
   return { ...record, coordinates, method: 'neighbouring code' };
 }
 
 /** Repeats until stable, because each discarded position changes the neighbours of others. */
-function completeTable(country: PostalCountry, records: PostalRecord[], locatedRecords: LocatedRecord[]): LocatedRecord[] {
+function completeTable(
+  country: PostalCountry,
+  records: PostalRecord[],
+  locatedRecords: LocatedRecord[],
+): LocatedRecord[] {
   const locatedByCode = new Map(locatedRecords.map((record) => [record.code, record]));
-  const table = records.map((record) => locatedByCode.get(record.code) ?? copyNeighbourPosition(record, locatedRecords));
-  const validRecords = locatedRecords.filter((record) => !findPositionFault(country, record, listNeighbours(table, record.code)));
-  return validRecords.length === locatedRecords.length ? table : completeTable(country, records, validRecords);
+  const table = records.map(
+    (record) => locatedByCode.get(record.code) ?? copyNeighbourPosition(record, locatedRecords),
+  );
+  const validRecords = locatedRecords.filter(
+    (record) => !findPositionFault(country, record, listNeighbours(table, record.code)),
+  );
+  return validRecords.length === locatedRecords.length
+    ? table
+    : completeTable(country, records, validRecords);
 }
 
 /**
  * Gives each record the first position that passes the checks: the source's own, then that of a
  * place with its name. A record with neither takes the position of the numerically nearest code.
  */
-export function locateRecords(country: PostalCountry, records: PostalRecord[], gazetteer: GazetteerPlace[]): LocatedRecord[] {
+export function locateRecords(
+  country: PostalCountry,
+  records: PostalRecord[],
+  gazetteer: GazetteerPlace[],
+): LocatedRecord[] {
   const findPlaces = createPlaceFinder(gazetteer.filter((place) => place.country === country));
 
   // The records whose position is unambiguous decide between places of the same name.
@@ -68,10 +88,24 @@ export function locateRecords(country: PostalCountry, records: PostalRecord[], g
 
   function findOwnPosition(record: PostalRecord): LocatedRecord | undefined {
     const neighbours = listNeighbours(referencePositions, record.code);
-    const places = findPlaces(record).filter((place) => hasSameName(record, place) || calculateNeighbourDistanceKm(place, neighbours) <= MAX_PARTIAL_MATCH_KM).sort((left, right) => calculateNeighbourDistanceKm(left, neighbours) - calculateNeighbourDistanceKm(right, neighbours));
-    const coordinates = [record.coordinates, ...places].find((candidate) => candidate && !findPositionFault(country, { code: record.code, coordinates: candidate }, neighbours));
-    return coordinates && { ...record, coordinates, method: coordinates === record.coordinates ? 'source coordinates' : 'place name' };
+    const getDistanceKm = (place: Coordinates): number =>
+      calculateNeighbourDistanceKm(place, neighbours);
+    const isValid = (coordinates: Coordinates): boolean =>
+      !findPositionFault(country, { code: record.code, coordinates }, neighbours);
+
+    if (record.coordinates && isValid(record.coordinates)) {
+      return { ...record, coordinates: record.coordinates, method: 'source coordinates' };
+    }
+    const coordinates = findPlaces(record)
+      .filter((place) => hasSameName(record, place) || getDistanceKm(place) <= MAX_PARTIAL_MATCH_KM)
+      .sort((left, right) => getDistanceKm(left) - getDistanceKm(right))
+      .find(isValid);
+    return coordinates && { ...record, coordinates, method: 'place name' };
   }
 
-  return completeTable(country, records, records.map(findOwnPosition).filter((record) => record !== undefined));
+  return completeTable(
+    country,
+    records,
+    records.map(findOwnPosition).filter((record) => record !== undefined),
+  );
 }

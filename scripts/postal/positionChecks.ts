@@ -17,7 +17,8 @@ const HELIGOLAND_CODE = '27498';
 /** Returns the positions of the codes around code, the numerically nearest first. */
 export function listNeighbours(sortedPositions: CodePosition[], code: string): Coordinates[] {
   const index = sortedPositions.findLastIndex((position) => position.code <= code);
-  const calculateCodeGap = (position: CodePosition): number => Math.abs(Number(position.code) - Number(code));
+  const calculateCodeGap = (position: CodePosition): number =>
+    Math.abs(Number(position.code) - Number(code));
   return sortedPositions
     .slice(Math.max(0, index - NEIGHBOURS_PER_SIDE), index + NEIGHBOURS_PER_SIDE + 1)
     .filter((position) => position.code !== code)
@@ -26,22 +27,38 @@ export function listNeighbours(sortedPositions: CodePosition[], code: string): C
 }
 
 /** Returns the second-smallest distance, so that two misplaced codes cannot confirm each other. */
-export function calculateNeighbourDistanceKm(coordinates: Coordinates, neighbours: Coordinates[]): number {
+export function calculateNeighbourDistanceKm(
+  coordinates: Coordinates,
+  neighbours: Coordinates[],
+): number {
   const distancesKm = neighbours.map((neighbour) => calculateDistanceKm(coordinates, neighbour));
   return distancesKm.sort((left, right) => left - right)[1] ?? Infinity;
 }
 
-export function findPositionFault(country: PostalCountry, { code, coordinates }: CodePosition, neighbours: Coordinates[]): string | null {
+export function findPositionFault(
+  country: PostalCountry,
+  { code, coordinates }: CodePosition,
+  neighbours: Coordinates[],
+): string | null {
   const actualCountry = iso1A2Code([coordinates.longitude, coordinates.latitude]);
   if (actualCountry !== country) return `lies in ${actualCountry}`;
   if (code === HELIGOLAND_CODE) return null;
   const distanceKm = calculateNeighbourDistanceKm(coordinates, neighbours);
-  return distanceKm > MAX_NEIGHBOUR_DISTANCE_KM ? `is ${Math.round(distanceKm)} km from its neighbouring codes` : null;
+  return distanceKm > MAX_NEIGHBOUR_DISTANCE_KM
+    ? `is ${Math.round(distanceKm)} km from its neighbouring codes`
+    : null;
 }
 
-export function listPositionFaults(country: PostalCountry, sortedPositions: CodePosition[]): string[] {
+export function listPositionFaults(
+  country: PostalCountry,
+  sortedPositions: CodePosition[],
+): string[] {
   return sortedPositions.flatMap(({ code, coordinates }) => {
-    const fault = findPositionFault(country, { code, coordinates }, listNeighbours(sortedPositions, code));
+    const fault = findPositionFault(
+      country,
+      { code, coordinates },
+      listNeighbours(sortedPositions, code),
+    );
     return fault ? [`${country} ${code} ${fault}`] : [];
   });
 }

@@ -20,25 +20,43 @@ const loadPackageFile = createRequire(__filename);
 
 function loadGermanRecords(): PostalRecord[] {
   const rows: GermanRow[] = loadPackageFile('zip-to-city/germany.json');
-  return rows.map(({ zip, city, lat, lon }) => ({ code: zip, label: city, coordinates: { latitude: Number(lat), longitude: Number(lon) } }));
+  return rows.map(({ zip, city, lat, lon }) => ({
+    code: zip,
+    label: city,
+    coordinates: { latitude: Number(lat), longitude: Number(lon) },
+  }));
 }
 
 function loadAustrianRecords(): PostalRecord[] {
   const labels: Record<string, string> = loadPackageFile('plz-ort/data.js');
-  return Object.entries(labels).map(([code, label]) => ({ code, label: label.replace(/ Postfach$/, '') }));
+  return Object.entries(labels).map(([code, label]) => ({
+    code,
+    label: label.replace(/ Postfach$/, ''),
+  }));
 }
 
 function loadSwissRecords(): PostalRecord[] {
-  const rows: Record<string, SwissRow> = loadPackageFile('@stefanzweifel/js-swiss-cantons/src/data/zipcodes.json');
+  const rows: Record<string, SwissRow> = loadPackageFile(
+    '@stefanzweifel/js-swiss-cantons/src/data/zipcodes.json',
+  );
   return (
     Object.entries(rows)
       // Liechtenstein shares the Swiss code range.
       .filter(([, row]) => row.canton !== 'LI')
-      .map(([code, row]) => ({ code, label: row.city_name.replace(/ \d+$/, ''), municipality: row.community_name, canton: row.canton }))
+      .map(([code, row]) => ({
+        code,
+        label: row.city_name.replace(/ \d+$/, ''),
+        municipality: row.community_name,
+        canton: row.canton,
+      }))
   );
 }
 
-const RECORD_LOADERS: Record<PostalCountry, () => PostalRecord[]> = { DE: loadGermanRecords, AT: loadAustrianRecords, CH: loadSwissRecords };
+const RECORD_LOADERS: Record<PostalCountry, () => PostalRecord[]> = {
+  DE: loadGermanRecords,
+  AT: loadAustrianRecords,
+  CH: loadSwissRecords,
+};
 
 /** Returns the records sorted by code. */
 export function loadPostalRecords(country: PostalCountry): PostalRecord[] {

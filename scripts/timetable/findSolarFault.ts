@@ -73,8 +73,9 @@ function findLikelyCause(
     ).length === 0;
 
   if (isValidAfterShift(60)) return 'the row is one hour early, so summer time is missing';
-  if (isValidAfterShift(-60))
+  if (isValidAfterShift(-60)) {
     return 'the row is one hour late, so summer time is applied twice or on the wrong dates';
+  }
   if (isValidAfterSort) return 'two columns are swapped';
   if (listFaults(times).length === 1) return 'a typing error, or a table for another city';
   return 'the table is for another city, or its dates are not day-first';

@@ -74,8 +74,9 @@ export function parseDateText(text: string): DateParts | null {
   const [first, month, last, ...excess] = namedMonth
     ? [numbers[0], namedMonth, numbers[1]]
     : numbers;
-  if (first === undefined || month === undefined || last === undefined || excess.length > 0)
+  if (first === undefined || month === undefined || last === undefined || excess.length > 0) {
     return null;
+  }
 
   if (first > 999) return { year: first, month, day: last };
   return { year: last < 100 ? 2000 + last : last, month, day: first };

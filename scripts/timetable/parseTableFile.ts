@@ -90,8 +90,9 @@ function createRow(
 
 /** Returns the rows that have times. A header may be repeated, as above each month. */
 export function parseTableFile(filePath: string, bytes: Buffer, asrFactor: AsrFactor): TableRow[] {
-  if (!isUtf8(bytes))
+  if (!isUtf8(bytes)) {
     throw new InputError(`${filePath}: the file is not UTF-8 text. Save it as "CSV UTF-8".`);
+  }
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   const parseHeader = createHeaderParser(filePath, asrFactor);
 
@@ -106,11 +107,13 @@ export function parseTableFile(filePath: string, bytes: Buffer, asrFactor: AsrFa
     }
     if (!header) continue;
 
-    if (errorLineNumber !== undefined)
+    if (errorLineNumber !== undefined) {
       throw new InputError(`${filePath} line ${errorLineNumber}: a quotation mark is not closed`);
+    }
     const rowsWithTimes = rows.filter(({ starts }) => !Object.values(starts).every(isBlankCell));
-    if (rowsWithTimes.length === 0)
+    if (rowsWithTimes.length === 0) {
       throw new InputError(`${filePath}: no row below the header has times`);
+    }
     return rowsWithTimes;
   }
   throw new InputError(

@@ -41,15 +41,17 @@ function completeDayNumber(row: TableRow, day: number, year: number | undefined)
   const monthNumbers = listNumbers(fileName).filter((number) => number <= 12);
   const month =
     findNamedMonth(fileName) ?? (monthNumbers.length === 1 ? monthNumbers[0] : undefined);
-  if (month === undefined)
+  if (month === undefined) {
     throw createCellError(
       row,
       null,
       row.date,
       'has no month, so the file must be named after it, as in 02.csv',
     );
-  if (year === undefined)
+  }
+  if (year === undefined) {
     throw createCellError(row, null, row.date, 'has no year, so --year is required');
+  }
   return { year, month, day };
 }
 
@@ -60,8 +62,9 @@ export function parseRowDate(row: TableRow, year: number | undefined): IsoDate |
     day !== undefined && day <= 31 && otherNumbers.length === 0 && !findNamedMonth(row.date.text);
   const parts = isDayNumber ? completeDayNumber(row, day, year) : parseDateText(row.date.text);
 
-  if (parts && isValidDate(parts) && parts.year >= 2000 && parts.year < 2100)
+  if (parts && isValidDate(parts) && parts.year >= 2000 && parts.year < 2100) {
     return formatIsoDate(parts);
+  }
   if (isDayNumber && parts?.month === 2 && day === 29) return null;
   throw createCellError(
     row,

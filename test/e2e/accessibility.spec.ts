@@ -29,3 +29,23 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
   });
 }
+
+test("with reduced motion the tracker's ring shows no intermediate position", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openPreview(page);
+  await page.getByRole('tab', { name: 'Tracker' }).click();
+  const arc = page.locator('circle[stroke-dasharray]').first();
+  const observedOffsets = await arc.evaluateHandle((element) => {
+    const offsets = new Set([element.getAttribute('stroke-dashoffset')]);
+    new MutationObserver(() => offsets.add(element.getAttribute('stroke-dashoffset'))).observe(
+      element,
+      { attributes: true },
+    );
+    return offsets;
+  });
+
+  await page.getByRole('checkbox', { name: 'Fajr' }).click();
+
+  await expect(arc).toHaveAttribute('stroke-dashoffset', /^567\.99/);
+  expect(await observedOffsets.evaluate(({ size }) => size)).toBe(2);
+});

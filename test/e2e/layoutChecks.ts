@@ -33,18 +33,21 @@ export function listTextFaults(page: Page) {
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const element = node.parentElement;
-      if (!element.checkVisibility() || getComputedStyle(element).textOverflow === 'ellipsis')
+      if (!element.checkVisibility() || getComputedStyle(element).textOverflow === 'ellipsis') {
         continue;
-      if (/{{|undefined|NaN|^[a-z]+\.[a-zA-Z.]+$/.test(node.data))
+      }
+      if (/{{|undefined|NaN|^[a-z]+\.[a-zA-Z.]+$/.test(node.data)) {
         faults.push(`untranslated: ${node.data}`);
+      }
 
       // A web address may break anywhere.
       if (node.data.includes('https://')) continue;
       const bounds = element.getBoundingClientRect();
       for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{N}:]+/gu)) {
         const boxes = listLineBoxes(node, index, index + word.length);
-        if (new Set(boxes.map(({ top }) => Math.round(top / 8))).size > 1)
+        if (new Set(boxes.map(({ top }) => Math.round(top / 8))).size > 1) {
           faults.push(`broken: ${word}`);
+        }
         if (
           boxes.some(
             ({ left, right }) =>

@@ -7,10 +7,12 @@ import { getPeriodIndex, listSelectedDays } from './recurrencePeriods';
 
 /** A rule that names no day repeats on the weekday, day of the month or date of its start. */
 function applyStartDefaults(rule: RecurrenceRule, startDay: number): RecurrenceRule {
-  if (rule.frequency === 'DAILY' || rule.weekdays.length > 0 || rule.monthDays.length > 0)
+  if (rule.frequency === 'DAILY' || rule.weekdays.length > 0 || rule.monthDays.length > 0) {
     return rule;
-  if (rule.frequency === 'WEEKLY')
+  }
+  if (rule.frequency === 'WEEKLY') {
     return { ...rule, weekdays: [{ weekdayIndex: getEpochDayWeekdayIndex(startDay), ordinal: 0 }] };
+  }
 
   const startDate = new Date(startDay * DAY_MS);
   const needsMonth = rule.frequency === 'YEARLY' && rule.months.length === 0;

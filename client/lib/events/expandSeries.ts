@@ -36,15 +36,17 @@ export function expandSeries(
 
   function listOccurrences(record: FeedRecord, title: string): Occurrence[] {
     if (uid === '') throw new InvalidRecordError('UID is missing');
-    if (uid.length > MAX_UID_LENGTH)
+    if (uid.length > MAX_UID_LENGTH) {
       throw new InvalidRecordError(`UID exceeds ${MAX_UID_LENGTH} characters`);
+    }
 
     const recurrenceId = findProperty(record, 'RECURRENCE-ID');
     const overriddenStart = recurrenceId && parseFeedTime(recurrenceId, window.timezone);
     if (overriddenStart) overriddenStarts.push(overriddenStart);
 
-    if (getText(record, 'STATUS').toUpperCase() === 'CANCELLED')
+    if (getText(record, 'STATUS').toUpperCase() === 'CANCELLED') {
       throw new InvalidRecordError('STATUS is CANCELLED');
+    }
     if (title === '') throw new InvalidRecordError('SUMMARY is missing');
     return expandRecord(record, overriddenStart ? [] : overriddenStarts, window).map((times) => ({
       ...times,

@@ -31,14 +31,16 @@ export function parseFeedTime(
 ): FeedTime {
   const match = TIME_PATTERN.exec(value);
   const [year = 0, month = 0, day = 0, hour, minute, second] = match ? parseNumbers(match) : [];
-  if (!match || !isValidDate({ year, month, day }))
+  if (!match || !isValidDate({ year, month, day })) {
     throw new InvalidRecordError(`"${value}" is not a valid date or date-time`);
+  }
 
   const isDate = match[4] === undefined;
   const statedTimezone = match[7] === undefined ? tzid : 'UTC';
   const timezone = isDate ? defaultTimezone : (statedTimezone ?? defaultTimezone);
-  if (timezone !== defaultTimezone && !isValidTimezone(timezone))
+  if (timezone !== defaultTimezone && !isValidTimezone(timezone)) {
     throw new InvalidRecordError(`TZID "${timezone}" is not an IANA timezone`);
+  }
   return { wallTimeMs: Date.UTC(year, month - 1, day, hour, minute, second), timezone, isDate };
 }
 

@@ -21,8 +21,9 @@ const FEED_END = 'END:VCALENDAR';
 export function parseCalendarFeed(feedText: string, now: Date, timezone: string): ParsedFeed {
   const text = feedText.trim();
   if (!/^BEGIN:VCALENDAR/i.test(text)) return { status: 'notCalendar' };
-  if (text.slice(text.lastIndexOf('\n') + 1).toUpperCase() !== FEED_END)
+  if (text.slice(text.lastIndexOf('\n') + 1).toUpperCase() !== FEED_END) {
     return { status: 'truncated' };
+  }
 
   const window = { startMs: now.getTime(), endMs: now.getTime() + WINDOW_DAYS * DAY_MS, timezone };
   const records = parseFeedRecords(text, addDays(getZonedDate(now, timezone), -PAST_MARGIN_DAYS));

@@ -68,8 +68,9 @@ function parseParts(ruleText: string): Partial<Record<string, string>> {
     .filter(Boolean)
     .map((part) => part.split('='));
   const unsupportedEntry = entries.find(([name = '']) => !SUPPORTED_PARTS.includes(name));
-  if (unsupportedEntry)
+  if (unsupportedEntry) {
     throw new InvalidRecordError(`RRULE part ${unsupportedEntry.join('=')} is not supported`);
+  }
   return Object.fromEntries(entries);
 }
 
@@ -77,8 +78,9 @@ function parseParts(ruleText: string): Partial<Record<string, string>> {
 export function parseRecurrenceRule(ruleText: string, timezone: string): RecurrenceRule {
   const parts = parseParts(ruleText);
   const frequency = FREQUENCIES.find((candidate) => candidate === parts.FREQ);
-  if (!frequency)
+  if (!frequency) {
     throw new InvalidRecordError(`RRULE part FREQ=${parts.FREQ ?? ''} is not supported`);
+  }
 
   const listValues = (name: string): string[] => parts[name]?.split(',') ?? [];
   return {

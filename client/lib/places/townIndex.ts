@@ -88,8 +88,9 @@ export function findTowns(index: TownIndex, query: string): Place[] {
   for (const isMatch of rankedMatchers) {
     for (const candidate of matches) {
       if (results.length === MAX_RESULT_COUNT) break;
-      if (isMatch(candidate.keys) && !results.some((listed) => isSameTown(listed, candidate)))
+      if (isMatch(candidate.keys) && !results.some((listed) => isSameTown(listed, candidate))) {
         results.push(candidate);
+      }
     }
   }
   return results.map(({ place }) => place);

@@ -28,7 +28,8 @@ export function calculateGuidance(
   const turnDegrees = calculateTurnDegrees(headingDegrees, bearingDegrees);
   const wasOnTarget = previous?.hint === 'aligned' || previous?.hint === 'uncertain';
   const toleranceDegrees = wasOnTarget ? ALIGNMENT_END_DEGREES : ALIGNMENT_START_DEGREES;
-  if (Math.abs(turnDegrees) > toleranceDegrees)
+  if (Math.abs(turnDegrees) > toleranceDegrees) {
     return { accuracy, hint: turnDegrees < 0 ? 'left' : 'right' };
+  }
   return { accuracy, hint: accuracy === 'low' ? 'uncertain' : 'aligned' };
 }

@@ -35,8 +35,9 @@ function FirstLoadStatus(): ReactNode {
   const { eventFeed } = useRuntime();
   const { t } = useLocalizer();
   const { isRefreshing, failure } = useStore(eventFeed.status);
-  if (isRefreshing || failure === null)
+  if (isRefreshing || failure === null) {
     return <StatusMessage icon="spinner" title={t('events.loading')} />;
+  }
 
   const isConnectionFailure = failure === 'unreachable' || failure === 'timeout';
   return (

@@ -38,8 +38,9 @@ function QiblaContent(): ReactNode {
   const { activity, failure } = useStore(locator.status);
   const location = useStore(stores.qiblaLocation, ({ data }) => data);
 
-  if (activity === 'searching')
+  if (activity === 'searching') {
     return <LocationChooser failure={failure} hasLocation={location !== null} />;
+  }
   if (activity === 'idle' && location) return <QiblaResult location={location} />;
   return (
     <StatusMessage

@@ -57,8 +57,9 @@ export function usePlaceSearch(onSelect: (place: Place) => void): PlaceSearch {
       const matches = await postalLookup.findTowns(townName);
       const town = findUnambiguousTown(matches, townName);
       if (town) onSelect(town);
-      else if (matches.length === 0)
+      else if (matches.length === 0) {
         showError(t(townName === '' ? 'location.failureMessage' : 'location.notFound'));
+      }
     }
   }
 

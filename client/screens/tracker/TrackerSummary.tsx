@@ -24,8 +24,9 @@ export function TrackerSummary({ period }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocalizer();
   const { data: logs, isLoaded, fault } = useStore(useRuntime().stores.prayerLogs);
-  if (!isLoaded)
+  if (!isLoaded) {
     return fault === null && <StatusMessage icon="spinner" title={t('tracker.loading')} />;
+  }
 
   const statistics = calculateStatistics(logs, period);
   const historyDates = listDates(getRecentRange(period.today, HISTORY_DAYS)).reverse();
