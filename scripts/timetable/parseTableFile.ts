@@ -39,6 +39,8 @@ interface Header {
 }
 
 const DELIMITERS = [',', ';', '\t'];
+const EMPTY_ROW_PATTERN = /^[,;\t ]+$/gm;
+const MAX_HEADER_ROW = 1000;
 
 export function isBlankCell({ text }: TableCell): boolean {
   return /^[-–:]*$/.test(text);
@@ -48,23 +50,33 @@ export function isBlankCell({ text }: TableCell): boolean {
 function parseCsv(
   text: string,
   delimiter: string,
+  maxRecordCount?: number,
 ): { records: CsvRecord[]; errorLineNumber?: number } {
   const records: CsvRecord[] = [];
-  let lineNumber = 1;
+  let parsedLineCount = 0;
   try {
     parse(text, {
       delimiter,
+      to: maxRecordCount,
       relax_column_count: true,
       relax_quotes: true,
+      skip_empty_lines: true,
       on_record: (cells, { lines }) => {
-        records.push({ lineNumber, cells: cells.map((cell) => cell.trim()) });
-        lineNumber = lines + 1;
+        const lineBreakCount = cells.join('').split('\n').length - 1;
+        records.push({
+          lineNumber: lines - lineBreakCount,
+          cells: cells.map((cell) => cell.trim()),
+        });
+        parsedLineCount = lines;
         return null;
       },
     });
     return { records };
   } catch {
-    return { records, errorLineNumber: lineNumber };
+    const lineIndex = text
+      .split('\n')
+      .findIndex((line, index) => index >= parsedLineCount && line !== '');
+    return { records, errorLineNumber: lineIndex + 1 };
   }
 }
 
@@ -93,30 +105,35 @@ export function parseTableFile(filePath: string, bytes: Buffer, asrFactor: AsrFa
   if (!isUtf8(bytes)) {
     throw new InputError(`${filePath}: the file is not UTF-8 text. Save it as "CSV UTF-8".`);
   }
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const text = new TextDecoder()
+    .decode(bytes)
+    .replace(/\r\n?/g, '\n')
+    .replace(EMPTY_ROW_PATTERN, '');
   const parseHeader = createHeaderParser(filePath, asrFactor);
 
-  for (const delimiter of DELIMITERS) {
-    const { records, errorLineNumber } = parseCsv(text, delimiter);
-    const rows: TableRow[] = [];
-    let header: Header | undefined;
-    for (const record of records.filter(({ cells }) => cells.filter(Boolean).length > 1)) {
-      const layout = parseHeader(record.cells);
-      if (layout) header = { layout, names: record.cells };
-      else if (header) rows.push(createRow(filePath, header, record));
-    }
-    if (!header) continue;
-
-    if (errorLineNumber !== undefined) {
-      throw new InputError(`${filePath} line ${errorLineNumber}: a quotation mark is not closed`);
-    }
-    const rowsWithTimes = rows.filter(({ starts }) => !Object.values(starts).every(isBlankCell));
-    if (rowsWithTimes.length === 0) {
-      throw new InputError(`${filePath}: no row below the header has times`);
-    }
-    return rowsWithTimes;
-  }
-  throw new InputError(
-    `${filePath}: no header row names a date or day column and all six times, as in "Date,Fajr,Sunrise,Dhuhr,Asr,Maghrib,Isha". Cells must be separated by commas, semicolons or tabs.`,
+  const delimiter = DELIMITERS.find((candidate) =>
+    parseCsv(text, candidate, MAX_HEADER_ROW).records.some(({ cells }) => parseHeader(cells)),
   );
+  if (delimiter === undefined) {
+    throw new InputError(
+      `${filePath}: no header row among the first ${MAX_HEADER_ROW} rows names a date or day column and all six times, as in "Date,Fajr,Sunrise,Dhuhr,Asr,Maghrib,Isha". Cells must be separated by commas, semicolons or tabs.`,
+    );
+  }
+  const { records, errorLineNumber } = parseCsv(text, delimiter);
+  if (errorLineNumber !== undefined) {
+    throw new InputError(`${filePath} line ${errorLineNumber}: a quotation mark is not closed`);
+  }
+
+  const rows: TableRow[] = [];
+  let header: Header | undefined;
+  for (const record of records.filter(({ cells }) => cells.filter(Boolean).length > 1)) {
+    const layout = parseHeader(record.cells);
+    if (layout) header = { layout, names: record.cells };
+    else if (header) rows.push(createRow(filePath, header, record));
+  }
+  const rowsWithTimes = rows.filter(({ starts }) => !Object.values(starts).every(isBlankCell));
+  if (rowsWithTimes.length === 0) {
+    throw new InputError(`${filePath}: no row below the header has times`);
+  }
+  return rowsWithTimes;
 }
