@@ -27,7 +27,7 @@ test('the sheet does not open on the second launch', async () => {
 test("Android's back button closes the sheet", async () => {
   await renderApp({ skipsLanguageSheet: false });
 
-  await fireEvent(screen.getByText('Choose your language'), 'requestClose');
+  await fireEvent(screen.getByLabelText('Choose your language'), 'requestClose');
 
   expect(screen.queryByText('Choose your language')).toBeNull();
 });
