@@ -96,3 +96,23 @@ test("the reminders do not depend on the phone's timezone", async ({ browser }) 
   expect(berlinReminders).toHaveLength(8);
   expect(await listReminders('America/Los_Angeles')).toEqual(berlinReminders);
 });
+
+for (const language of ['en', 'ar'] as const) {
+  test(`in ${language} a heading of 90° puts Berlin's Kaaba marker 47° clockwise from the top`, async ({
+    page,
+  }) => {
+    await openPreview(page, language, { heading: '90', location: '52.52,13.405' });
+
+    await page.getByRole('tab').nth(2).click();
+
+    const measureMarkerDegrees = () =>
+      page.locator('circle[r="22"]').evaluate((marker) => {
+        const markerMatrix = marker.getScreenCTM();
+        const dialMatrix = marker.ownerSVGElement.getScreenCTM();
+        return (
+          (Math.atan2(markerMatrix.e - dialMatrix.e, dialMatrix.f - markerMatrix.f) * 180) / Math.PI
+        );
+      });
+    await expect.poll(measureMarkerDegrees).toBeCloseTo(46.7, 0);
+  });
+}

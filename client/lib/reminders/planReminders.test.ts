@@ -120,3 +120,22 @@ describe('for any config, settings and now, planReminders', () => {
     });
   });
 });
+
+test.each([
+  ['asr', 0, { prayer: 'asr', date: '2027-01-07' }],
+  ['asr', 5, null],
+  ['sunrise', 0, null],
+])(
+  'planReminders gives %s with leadMinutes %i the prayedTarget %j',
+  (prayer, leadMinutes, expectedTarget) => {
+    const settings = { enabled: { [prayer]: true }, leadMinutes };
+
+    const [reminder] = planReminders(
+      createTestConfig(),
+      settings,
+      new Date('2027-01-07T05:00+01:00'),
+    );
+
+    expect(reminder.prayedTarget).toEqual(expectedTarget);
+  },
+);

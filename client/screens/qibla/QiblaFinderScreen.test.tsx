@@ -99,3 +99,15 @@ test('a suggested town replaces the GPS location', async () => {
 
   expect(screen.getByText('135°')).toBeVisible();
 });
+
+test('the update button replaces a GPS fix that is still reusable', async () => {
+  const { locationSource } = await openQiblaTab();
+  locationSource.result = {
+    status: 'found',
+    coordinates: { latitude: 40.7128, longitude: -74.006 },
+  };
+
+  await pressControl('button', 'Use my current location');
+
+  expect(screen.getByText('58°')).toBeVisible();
+});
