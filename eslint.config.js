@@ -13,7 +13,7 @@ const ALLOWED_IMPORTS = {
   services: ['lib'],
   stores: ['services', 'lib'],
   runtime: ['stores', 'services', 'i18n', 'lib'],
-  hooks: ['runtime', 'stores', 'services', 'i18n', 'theme', 'lib'],
+  hooks: ['components/Notice.ts', 'runtime', 'stores', 'services', 'i18n', 'theme', 'lib'],
   screens: ['hooks', 'components', 'runtime', 'stores', 'services', 'i18n', 'theme', 'lib'],
 };
 
@@ -22,11 +22,13 @@ const DEVICE_PACKAGES = [
   'expo',
   'expo-calendar',
   'expo-clipboard',
+  'expo-file-system',
   'expo-haptics',
   'expo-linking',
   'expo-localization',
   'expo-location',
   'expo-notifications',
+  'expo-print',
   'expo-sensors',
   'expo-web-browser',
 ];

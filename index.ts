@@ -19,6 +19,7 @@ const config = parseMosqueConfig(mosqueJson, timetableJson);
 const runtime = createAppRuntime({
   config,
   services: createDeviceServices(config),
+  appName: appJson.expo.name,
   appVersion: appJson.expo.version,
 });
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const PORT = 8089;
+const PORT = Number(process.env.PREVIEW_PORT ?? 8089);
 
 function findChromium(): string | undefined {
   const searchPath: string = process.env.PATH ?? '';

@@ -1,4 +1,4 @@
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import type { Coordinates } from '@/lib/coordinates';
 import type { AppServices } from '@/services/AppServices';
 import { createCalendarFeedSource } from '@/services/createCalendarFeedSource';
@@ -15,8 +15,10 @@ import { FakeCalendarExporter } from './fakes/FakeCalendarExporter';
 import { FakeHapticFeedback } from './fakes/FakeHapticFeedback';
 import { FakeLinkOpener } from './fakes/FakeLinkOpener';
 import { FakeLocationSource } from './fakes/FakeLocationSource';
+import { FakePrinter } from './fakes/FakePrinter';
 import { FakeReminderScheduler } from './fakes/FakeReminderScheduler';
 import { showHandoffToast } from './showHandoffToast';
+import { showPrintPreview } from './showPrintPreview';
 
 function parseClockOffsetMs(now: string | null): number {
   if (now === null) return 0;
@@ -64,5 +66,6 @@ export function createPreviewServices(query: URLSearchParams, config: MosqueConf
       config,
     ),
     calendarExporter: new FakeCalendarExporter(showHandoffToast),
+    printer: new FakePrinter(showPrintPreview),
   };
 }

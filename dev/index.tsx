@@ -15,7 +15,12 @@ import timetableJson from '../config/timetable.json';
 const fontLoading = loadAppFonts();
 const config = parseMosqueConfig(mosqueJson, timetableJson);
 const services = createPreviewServices(new URLSearchParams(window.location.search), config);
-const runtime = createAppRuntime({ config, services, appVersion: appJson.expo.version });
+const runtime = createAppRuntime({
+  config,
+  services,
+  appName: appJson.expo.name,
+  appVersion: appJson.expo.version,
+});
 
 // Lets a developer inspect the fakes in the browser console.
 Object.assign(window, { munara: runtime });

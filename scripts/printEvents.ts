@@ -1,4 +1,5 @@
-import { MOSQUE_FILE_NAME, type MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
+import { MOSQUE_FILE_NAME } from '@/lib/config/parseMosqueConfig';
 import { parseCalendarFeed } from '@/lib/events/parseCalendarFeed';
 import { InputError } from '@/lib/InputError';
 import { isIsoDate } from '@/lib/time/isoDate';

@@ -1,4 +1,5 @@
-import { type MosqueConfig, parseMosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
+import { parseMosqueConfig } from '@/lib/config/parseMosqueConfig';
 import type { Timetable } from '@/lib/prayer/timetable';
 
 // Independent of config/mosque.json, so the tests pass with any mosque's configuration.

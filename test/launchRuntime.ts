@@ -12,7 +12,7 @@ export function flushPromises() {
 
 /** Starts the runtime as App does, without rendering. */
 export async function launchRuntime(services: AppServices, config = createTestConfig()) {
-  const runtime = createAppRuntime({ config, services, appVersion: '1.2.3' });
+  const runtime = createAppRuntime({ config, services, appName: 'Munara', appVersion: '1.2.3' });
   await runtime.loadSettings();
   const stopJobs = runtime.startJobs();
   await flushPromises();

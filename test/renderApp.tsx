@@ -26,7 +26,7 @@ export async function renderApp({
   skipsLanguageSheet = true,
   wrapper = undefined,
 } = {}) {
-  const runtime = createAppRuntime({ config, services, appVersion: '1.2.3' });
+  const runtime = createAppRuntime({ config, services, appName: 'Munara', appVersion: '1.2.3' });
   if (skipsLanguageSheet) {
     await updateFields(runtime.stores.preferences, { isLanguageConfirmed: true, ...preferences });
   }

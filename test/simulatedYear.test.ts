@@ -98,7 +98,11 @@ class SimulatedPhone {
     return formatNotifications(
       plan,
       config.name,
-      createLocalizer({ ...this.expectedPreferences, timezone: config.timezone }),
+      createLocalizer({
+        ...this.expectedPreferences,
+        timezone: config.timezone,
+        appName: 'Munara',
+      }),
     );
   }
 

@@ -16,7 +16,7 @@ test('every store loads its complete value from format version 1', async () => {
     expect(store.getState()).toEqual({
       data: version1[`munara.${storeName}`].data,
       isLoaded: true,
-      fault: null,
+      error: null,
     });
   }
 });

@@ -2,12 +2,12 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/i18n/localizerContext';
-import type { Notice } from '@/i18n/Notice';
 import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import type { Notice } from './Notice';
 import { Surface } from './Surface';
 import { TextButton } from './TextButton';
 

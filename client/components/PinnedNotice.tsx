@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { Notice } from '@/i18n/Notice';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
+import type { Notice } from './Notice';
 import { NoticeBanner } from './NoticeBanner';
 
 interface Props {

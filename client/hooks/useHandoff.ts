@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import type { Notice } from '@/components/Notice';
 import { useLocalizer } from '@/i18n/localizerContext';
-import type { Notice } from '@/i18n/Notice';
 import type { HandoffResult, Link } from '@/services/LinkOpener';
 
 import { useClipboard } from './useClipboard';

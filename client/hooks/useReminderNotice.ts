@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import type { Notice } from '@/components/Notice';
 import { useLocalizer } from '@/i18n/localizerContext';
-import type { Notice } from '@/i18n/Notice';
 import { hasEnabledReminder } from '@/lib/reminders/reminderSettings';
 import type { ReminderStatus } from '@/runtime/createReminderController';
 

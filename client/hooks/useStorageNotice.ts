@@ -1,9 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
+import type { Notice } from '@/components/Notice';
 import { useLocalizer } from '@/i18n/localizerContext';
-import type { Notice } from '@/i18n/Notice';
 import { combineSubscriptions } from '@/services/Unsubscribe';
-import { findStorageFault, listStores, syncAllStores } from '@/stores/createStores';
+import { findStorageError, listStores, syncAllStores } from '@/stores/createStores';
 
 import { useRuntime } from './useRuntime';
 
@@ -15,13 +15,13 @@ export function useStorageNotice(): Notice | null {
       combineSubscriptions(listStores(stores).map((store) => store.subscribe(listener))),
     [stores],
   );
-  const fault = useSyncExternalStore(subscribeToStores, () => findStorageFault(stores));
-  if (!fault) return null;
+  const error = useSyncExternalStore(subscribeToStores, () => findStorageError(stores));
+  if (!error) return null;
 
   const retryAction = { label: t('common.retry'), onPress: () => syncAllStores(stores) };
   return {
-    title: t(`storage.${fault}.title`),
-    message: t(`storage.${fault}.message`),
-    action: fault === 'newerVersion' ? undefined : retryAction,
+    title: t(`storage.${error}.title`),
+    message: t(`storage.${error}.message`),
+    action: error === 'newerVersion' ? undefined : retryAction,
   };
 }

@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { HijriDate } from '@/lib/hijri/ummAlQura';
 import { type Direction, getLanguageDirection, type Language } from '@/lib/languages';
+import { padNumber } from '@/lib/text';
 import { formatClockTime, NOON_MINUTE } from '@/lib/time/clockTime';
-import { getWeekdayIndex, type IsoDate, padNumber, parseIsoDate } from '@/lib/time/isoDate';
+import { getWeekdayIndex, type IsoDate, parseIsoDate } from '@/lib/time/isoDate';
 import { getZonedDate, getZonedMinuteOfDay } from '@/lib/time/timezone';
 
 import { createTranslator } from './createTranslator';
@@ -15,6 +16,7 @@ export interface LocalizerOptions {
   clock24: boolean;
   /** The mosque's timezone, in which every instant is shown. */
   timezone: string;
+  appName: string;
 }
 
 export interface Localizer extends NumberFormats {
@@ -24,6 +26,8 @@ export interface Localizer extends NumberFormats {
   formatTimeOfDay: (instant: Date) => string;
   /** Like formatTimeOfDay, without AM or PM. */
   formatCompactTime: (instant: Date) => string;
+  /** Joins several times, such as the Juma sittings. */
+  formatTimeList: (instants: Date[]) => string;
   formatDateAndTime: (instant: Date) => string;
   formatDate: (date: IsoDate, style: 'longDate' | 'shortDate' | 'monthAndYear') => string;
   formatHijriDate: (hijriDate: HijriDate, style?: 'hijriDate' | 'monthAndYear') => string;
@@ -36,8 +40,13 @@ export interface Localizer extends NumberFormats {
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
-export function createLocalizer({ language, clock24, timezone }: LocalizerOptions): Localizer {
-  const t = createTranslator(language);
+export function createLocalizer({
+  language,
+  clock24,
+  timezone,
+  appName,
+}: LocalizerOptions): Localizer {
+  const t = createTranslator(language, appName);
   const numberFormats = createNumberFormats(language);
   const textDirection = getLanguageDirection(language);
   const monthNames = t('calendar.months', { returnObjects: true });
@@ -72,6 +81,9 @@ export function createLocalizer({ language, clock24, timezone }: LocalizerOption
     formatCompactTime,
     formatTimeOfDay,
     formatDate,
+    // In Arabic a slash resembles the digit one.
+    formatTimeList: (instants) =>
+      instants.map(formatTimeOfDay).join(language === 'ar' ? ' و ' : ' / '),
     formatDateAndTime: (instant) =>
       t('calendar.dateAndTime', {
         date: formatDate(getZonedDate(instant, timezone), 'shortDate'),
@@ -79,8 +91,8 @@ export function createLocalizer({ language, clock24, timezone }: LocalizerOption
       }),
     formatHijriDate: ({ year, month, day }, style = 'hijriDate') =>
       t(`calendar.${style}`, { year, month: hijriMonthNames[month - 1], day }),
-    // In Arabic a middle dot would be mistaken for the digit zero.
-    joinCaption: (parts) => parts.filter(Boolean).join(language === 'ar' ? ' | ' : ' · '),
+    // In Arabic a middle dot resembles the digit zero, and a vertical bar the digit one.
+    joinCaption: (parts) => parts.filter(Boolean).join(language === 'ar' ? ' — ' : ' · '),
     isolateText: (text) =>
       textDirection === 'rtl' ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text,
   };

@@ -5,10 +5,10 @@ import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '@/lib/languages';
 
-import ar from './messages/ar.json';
-import bs from './messages/bs.json';
-import de from './messages/de.json';
-import en from './messages/en.json';
+import { ar } from './messages/ar';
+import { bs } from './messages/bs';
+import { de } from './messages/de';
+import { en } from './messages/en';
 import { localizeDigits } from './numberFormats';
 
 declare module 'i18next' {
@@ -17,18 +17,30 @@ declare module 'i18next' {
   }
 }
 
-const MESSAGES = { de, en, bs, ar };
+// Metro evaluates a module on first use, so these functions keep the other languages unloaded.
+const MESSAGE_GETTERS: Record<Language, () => object> = {
+  de: () => de,
+  en: () => en,
+  bs: () => bs,
+  ar: () => ar,
+};
 
-/** A message marks a number as {{name, digits}}; every other parameter is inserted unchanged. */
-export function createTranslator(language: Language): TFunction {
+/**
+ * A message marks a number as {{name, digits}}; every other parameter is inserted unchanged.
+ * Any message can use {{appName}}, in a position where no language declines it.
+ */
+export function createTranslator(language: Language, appName: string): TFunction {
   const i18n = createInstance();
   void i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en }, [language]: { translation: MESSAGES[language] } },
+    resources: {
+      en: { translation: en },
+      [language]: { translation: MESSAGE_GETTERS[language]() },
+    },
     initAsync: false,
     // React Native renders text, never markup.
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, defaultVariables: { appName } },
   });
   i18n.services.formatter?.add('digits', (value) => localizeDigits(String(value), language));
   return i18n.t;

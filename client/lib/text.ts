@@ -1,4 +1,5 @@
 const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 
 // Letters that Unicode does not decompose into a base letter and a mark.
 const BASE_LETTERS: Record<string, string> = {
@@ -18,13 +19,18 @@ const UNDECOMPOSED_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).joi
 const MARK_PATTERN = /[\u0300-\u036f\u064b-\u065f\u0640]/g;
 const WORD_PATTERN = /[a-z\u0621-\u064a]+|\d+/g;
 
+export function padNumber(value: number, length = 2): string {
+  return String(value).padStart(length, '0');
+}
+
 export function convertToArabicIndicDigits(text: string): string {
   return text.replace(/\d/g, (digit) => ARABIC_INDIC_DIGITS.charAt(Number(digit)));
 }
 
-/** Both ranges, Arabic-Indic and Persian, start at a code point that is a multiple of 16. */
 export function convertToLatinDigits(text: string): string {
-  return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  return text
+    .replace(/[\u0660-\u0669]/g, (digit) => String(ARABIC_INDIC_DIGITS.indexOf(digit)))
+    .replace(/[\u06f0-\u06f9]/g, (digit) => String(PERSIAN_DIGITS.indexOf(digit)));
 }
 
 /** Returns the words and numbers of text in lower case, without diacritics or punctuation. */
@@ -35,4 +41,9 @@ export function listNormalizedWords(text: string): string[] {
     .replace(MARK_PATTERN, '')
     .replace(UNDECOMPOSED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter);
   return normalizedText.match(WORD_PATTERN) ?? [];
+}
+
+/** For a heading that starts with a Bosnian weekday or month, which are lower case. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

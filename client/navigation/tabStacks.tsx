@@ -7,7 +7,7 @@ import { EventListScreen } from '@/screens/events/EventListScreen';
 import { AppInfoScreen } from '@/screens/more/AppInfoScreen';
 import { MoreTabScreen } from '@/screens/more/MoreTabScreen';
 import { QiblaFinderScreen } from '@/screens/qibla/QiblaFinderScreen';
-import { MonthTableScreen } from '@/screens/today/MonthTableScreen';
+import { MonthTableScreen } from '@/screens/today/monthTable/MonthTableScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 import { TrackerDayScreen } from '@/screens/tracker/TrackerDayScreen';
 import { TrackerScreen } from '@/screens/tracker/TrackerScreen';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { getLanguageDirection } from '@/lib/languages';
 import type { AppServices } from '@/services/AppServices';
 import type { ReminderResponse } from '@/services/ReminderScheduler';
@@ -18,14 +18,16 @@ type RequestedScreen = 'Today' | 'Tracker' | null;
 export interface AppRuntimeOptions {
   config: MosqueConfig;
   services: AppServices;
+  appName: string;
   appVersion: string;
 }
 
 export interface AppRuntime extends RuntimeDependencies {
+  appName: string;
   appVersion: string;
   reminders: ReminderController;
   eventFeed: EventFeedController;
-  locator: LocationController;
+  locationController: LocationController;
   /** The screen that a tapped notification asks for; the navigator resets it to null. */
   requestedScreen: StoreApi<RequestedScreen>;
   /** Loads the stores that the first frame needs. Never rejects. */
@@ -34,13 +36,18 @@ export interface AppRuntime extends RuntimeDependencies {
   startJobs(): Unsubscribe;
 }
 
-export function createAppRuntime({ config, services, appVersion }: AppRuntimeOptions): AppRuntime {
+export function createAppRuntime({
+  config,
+  services,
+  appName,
+  appVersion,
+}: AppRuntimeOptions): AppRuntime {
   const stores = createStores(services, config);
-  const localizerStore = createLocalizerStore(stores.preferences, config.timezone);
+  const localizerStore = createLocalizerStore(stores.preferences, config.timezone, appName);
   const dependencies = { config, services, stores, localizerStore };
   const reminders = createReminderController(dependencies);
   const eventFeed = createEventFeedController(dependencies);
-  const locator = createLocationController(dependencies);
+  const locationController = createLocationController(dependencies);
   const requestedScreen = createStore<RequestedScreen>(() => null);
 
   function applyLayoutDirection(): void {
@@ -90,10 +97,11 @@ export function createAppRuntime({ config, services, appVersion }: AppRuntimeOpt
 
   return {
     ...dependencies,
+    appName,
     appVersion,
     reminders,
     eventFeed,
-    locator,
+    locationController,
     requestedScreen,
     loadSettings,
     startJobs,

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createSharedTask } from '@/lib/tasks';
-import { isYoungerThan, MINUTE_MS } from '@/lib/time/durations';
+import { isWithinMaxAge, MINUTE_MS } from '@/lib/time/durations';
 import type { EventsFailure } from '@/services/EventsSource';
 import type { ReadonlyStore } from '@/stores/createPersistedStore';
 
@@ -46,7 +46,7 @@ export function createEventFeedController({
 
   async function refreshStaleEvents(): Promise<void> {
     const cache = eventCache.getState().data;
-    if (!cache || !isYoungerThan(cache.fetchedAt, MAX_CACHE_AGE_MS, clock.getNow())) {
+    if (!cache || !isWithinMaxAge(cache.fetchedAt, MAX_CACHE_AGE_MS, clock.getNow())) {
       await refreshEvents();
     }
   }

@@ -8,13 +8,14 @@ import type { Preferences } from '@/stores/createPreferencesStore';
 export function createLocalizerStore(
   preferences: PersistedStore<Preferences>,
   timezone: string,
+  appName: string,
 ): ReadonlyStore<Localizer> {
   const store = createStore<Localizer>(() =>
-    createLocalizer({ ...preferences.getState().data, timezone }),
+    createLocalizer({ ...preferences.getState().data, timezone, appName }),
   );
   preferences.subscribe(({ data }, { data: previousData }) => {
     if (data.language !== previousData.language || data.clock24 !== previousData.clock24) {
-      store.setState(createLocalizer({ ...data, timezone }));
+      store.setState(createLocalizer({ ...data, timezone, appName }));
     }
   });
   return store;

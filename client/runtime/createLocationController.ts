@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Coordinates } from '@/lib/coordinates';
 import { formatPlace, type Place } from '@/lib/places/places';
 import { isLocationReusable, type QiblaLocation } from '@/lib/qibla/qiblaLocation';
-import { HOUR_MS, isYoungerThan } from '@/lib/time/durations';
+import { HOUR_MS, isWithinMaxAge } from '@/lib/time/durations';
 import type { LocationFailure } from '@/services/LocationSource';
 import type { ReadonlyStore } from '@/stores/createPersistedStore';
 
@@ -73,7 +73,7 @@ export function createLocationController({
     const location = stores.qiblaLocation.getState().data;
     const now = clock.getNow();
     if (status.getState().activity !== 'idle' || isLocationReusable(location, now)) return;
-    if (failedAt !== null && isYoungerThan(failedAt, RETRY_DELAY_MS, now)) return;
+    if (failedAt !== null && isWithinMaxAge(failedAt, RETRY_DELAY_MS, now)) return;
     // A member who entered a place is not asked for it again each day.
     await locateDevice(location?.source === 'postal' ? 'idle' : 'searching');
   }

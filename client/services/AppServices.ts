@@ -9,6 +9,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkOpener } from './LinkOpener';
 import type { LocationSource } from './LocationSource';
 import type { PostalLookup } from './PostalLookup';
+import type { Printer } from './Printer';
 import type { ReminderScheduler } from './ReminderScheduler';
 
 /** Everything that the app needs from the phone. An entry point supplies the implementations. */
@@ -25,4 +26,5 @@ export interface AppServices {
   postalLookup: PostalLookup;
   eventsSource: EventsSource;
   calendarExporter: CalendarExporter;
+  printer: Printer;
 }

@@ -34,7 +34,7 @@ function recoverData(data: unknown): EventCache | null {
 export function createEventCacheStore(storage: KeyValueStorage): PersistedStore<EventCache | null> {
   return createPersistedStore(storage, {
     key: 'munara.eventCache',
-    version: 1,
+    migrations: [],
     schema: schema.nullable(),
     defaultData: null,
     recoverData,

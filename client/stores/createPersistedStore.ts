@@ -4,9 +4,9 @@ import { createSerialTask } from '@/lib/tasks';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { loadStoredData } from './loadStoredData';
-import type { StorageFormat } from './storageFormat';
+import { createEnvelope, type StorageFormat } from './storageFormat';
 
-export type StorageFault = 'readFailed' | 'newerVersion' | 'writeFailed';
+export type StorageError = 'readFailed' | 'newerVersion' | 'writeFailed';
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 type Updater<Data> = (data: Data) => Data;
 
@@ -14,7 +14,7 @@ export interface PersistedState<Data> {
   data: Data;
   /** While false, data is the default plus the updates that wait for the stored value. */
   isLoaded: boolean;
-  fault: StorageFault | null;
+  error: StorageError | null;
 }
 
 export interface LoadableStore<Data> extends ReadonlyStore<PersistedState<Data>> {
@@ -36,7 +36,7 @@ export function createPersistedStore<Data>(
   const { setState, ...store } = createStore<PersistedState<Data>>(() => ({
     data: format.defaultData,
     isLoaded: false,
-    fault: null,
+    error: null,
   }));
   const pendingUpdaters: Updater<Data>[] = [];
   let savedData: Data | undefined;
@@ -44,21 +44,21 @@ export function createPersistedStore<Data>(
   async function loadState(): Promise<void> {
     const result = await loadStoredData(storage, format);
     if (result.status !== 'loaded') {
-      setState({ fault: result.status });
+      setState({ error: result.status });
       return;
     }
     if (!result.isRecovered) savedData = result.data;
     const data = pendingUpdaters.reduce<Data>((current, updater) => updater(current), result.data);
-    setState({ data, isLoaded: true, fault: null });
+    setState({ data, isLoaded: true, error: null });
   }
 
   async function saveData(data: Data): Promise<void> {
     try {
-      await storage.saveText(format.key, JSON.stringify({ version: format.version, data }));
+      await storage.saveText(format.key, JSON.stringify(createEnvelope(format, data)));
       savedData = data;
-      setState({ fault: null });
+      setState({ error: null });
     } catch {
-      setState({ fault: 'writeFailed' });
+      setState({ error: 'writeFailed' });
     }
   }
 

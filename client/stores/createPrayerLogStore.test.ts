@@ -93,7 +93,7 @@ describe('storage faults', () => {
 
     await store.setPrayerDone(TODAYS_FAJR, true);
 
-    expect(store.getState().fault).toBe('readFailed');
+    expect(store.getState().error).toBe('readFailed');
     expect(storage.getData(KEY)).toEqual(STORED_LOGS);
   });
 
@@ -108,7 +108,7 @@ describe('storage faults', () => {
       await store.syncStorage();
 
       expect(listStoredDates()).toEqual(['2027-01-05', '2027-01-07']);
-      expect(store.getState().fault).toBeNull();
+      expect(store.getState().error).toBeNull();
     },
   );
 
@@ -118,7 +118,7 @@ describe('storage faults', () => {
 
     await store.setPrayerDone(TODAYS_FAJR, true);
 
-    expect(store.getState().fault).toBe('newerVersion');
+    expect(store.getState().error).toBe('newerVersion');
     expect(storage.getData(KEY)).toEqual(['a later format']);
   });
 

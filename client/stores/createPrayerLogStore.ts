@@ -1,10 +1,11 @@
 import { z } from 'zod/v3';
 
 import { createRecord } from '@/lib/collections';
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
+import { isoDateField } from '@/lib/fields';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
 import { OBLIGATORY_PRAYERS, type PrayerOnDate } from '@/lib/prayer/prayerKeys';
-import { isIsoDate, type IsoDate } from '@/lib/time/isoDate';
+import { type IsoDate } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';
 import { getPrayerLog, type PrayerLog, type PrayerLogs, pruneLogs } from '@/lib/tracker/prayerLogs';
 import type { Clock } from '@/services/Clock';
@@ -23,7 +24,7 @@ export interface PrayerLogStore extends LoadableStore<PrayerLogs> {
 }
 
 const schema = z.record(
-  z.string().refine(isIsoDate),
+  isoDateField,
   z.object({
     done: z.object(createRecord(OBLIGATORY_PRAYERS, () => z.boolean())),
     isExcused: z.boolean(),
@@ -39,7 +40,7 @@ export function createPrayerLogStore(
 ): PrayerLogStore {
   const { updateData, ...store } = createPersistedStore<PrayerLogs>(storage, {
     key: 'munara.prayerLogs',
-    version: 1,
+    migrations: [],
     schema,
     defaultData: {},
     recoverData: (data) => recoverValidEntries(schema, {}, data),

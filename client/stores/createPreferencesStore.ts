@@ -34,7 +34,7 @@ export function createPreferencesStore(
   };
   return createPersistedStore(storage, {
     key: 'munara.preferences',
-    version: 1,
+    migrations: [],
     schema,
     defaultData,
     recoverData: (data) => recoverValidEntries(schema, defaultData, data),

@@ -18,7 +18,7 @@ export function createQiblaLocationStore(
 ): PersistedStore<QiblaLocation | null> {
   return createPersistedStore(storage, {
     key: 'munara.qiblaLocation',
-    version: 1,
+    migrations: [],
     schema: schema.nullable(),
     defaultData: null,
   });

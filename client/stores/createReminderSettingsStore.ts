@@ -39,7 +39,7 @@ export function createReminderSettingsStore(
 ): PersistedStore<ReminderSettings> {
   return createPersistedStore(storage, {
     key: 'munara.reminderSettings',
-    version: 1,
+    migrations: [],
     schema,
     defaultData,
     recoverData,

@@ -1,4 +1,4 @@
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import type { EventCache } from '@/lib/events/calendarEvent';
 import { getDefaultLanguage } from '@/lib/languages';
 import type { QiblaLocation } from '@/lib/qibla/qiblaLocation';
@@ -6,7 +6,7 @@ import type { ReminderSettings } from '@/lib/reminders/reminderSettings';
 import type { AppServices } from '@/services/AppServices';
 
 import { createEventCacheStore } from './createEventCacheStore';
-import type { LoadableStore, PersistedStore, StorageFault } from './createPersistedStore';
+import type { LoadableStore, PersistedStore, StorageError } from './createPersistedStore';
 import { createPrayerLogStore, type PrayerLogStore } from './createPrayerLogStore';
 import { createPreferencesStore, type Preferences } from './createPreferencesStore';
 import { createQiblaLocationStore } from './createQiblaLocationStore';
@@ -41,10 +41,10 @@ export async function syncAllStores(stores: Stores): Promise<void> {
   await Promise.all(listStores(stores).map((store) => store.syncStorage()));
 }
 
-export function findStorageFault(stores: Stores): StorageFault | null {
+export function findStorageError(stores: Stores): StorageError | null {
   return (
     listStores(stores)
-      .map((store) => store.getState().fault)
+      .map((store) => store.getState().error)
       .find(Boolean) ?? null
   );
 }

@@ -1,34 +1,29 @@
-import { z } from 'zod/v3';
+import { parse as parsePartialJson } from 'partial-json';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
-import type { StorageFormat } from './storageFormat';
+import { parseEnvelope, type StorageFormat } from './storageFormat';
 
 type LoadResult<Data> =
   | { status: 'loaded'; data: Data; isRecovered: boolean }
   | { status: 'readFailed' | 'newerVersion' };
 
-const envelopeSchema = z.object({ version: z.number().catch(0), data: z.unknown() });
-
-function parseEnvelope(text: string): z.infer<typeof envelopeSchema> | null {
+/** Returns undefined if parseText throws. */
+export function parseOrUndefined(parseText: (text: string) => unknown, text: string): unknown {
   try {
-    return envelopeSchema.parse(JSON.parse(text));
+    return parseText(text);
   } catch {
-    return null;
+    return undefined;
   }
 }
 
-/** Uses the first free backup key, so an earlier backup is never replaced. */
-async function saveBackup(
-  storage: KeyValueStorage,
-  key: string,
-  text: string,
-  index = 1,
-): Promise<void> {
-  const backupKey = `${key}.backup${index}`;
-  const existingText = await storage.loadText(backupKey);
-  if (existingText === null) await storage.saveText(backupKey, text);
-  else if (existingText !== text) await saveBackup(storage, key, text, index + 1);
+/** Uses the first free index, so an earlier copy is never replaced. */
+async function saveDamagedCopy(storage: KeyValueStorage, key: string, text: string): Promise<void> {
+  for (let index = 1; ; index += 1) {
+    const copyKey = `${key}.backup${index}`;
+    const existingText = await storage.loadText(copyKey);
+    if (existingText === null || existingText === text) return storage.saveText(copyKey, text);
+  }
 }
 
 /** The stored value may be overwritten only if the result's status is "loaded". */
@@ -40,15 +35,14 @@ export async function loadStoredData<Data>(
     const text = await storage.loadText(format.key);
     if (text === null) return { status: 'loaded', data: format.defaultData, isRecovered: false };
 
-    const envelope = parseEnvelope(text);
-    if (envelope && envelope.version > format.version) return { status: 'newerVersion' };
+    const json = parseOrUndefined(JSON.parse, text);
+    // The entries before the end of a truncated text are still valid.
+    const result = parseEnvelope(format, json ?? parseOrUndefined(parsePartialJson, text));
+    if (result.status === 'newerVersion') return result;
 
-    const result = format.schema.safeParse(envelope?.data);
-    if (result.success) return { status: 'loaded', data: result.data, isRecovered: false };
-
-    await saveBackup(storage, format.key, text);
-    const data = format.recoverData?.(envelope?.data) ?? format.defaultData;
-    return { status: 'loaded', data, isRecovered: true };
+    const isRecovered = json === undefined || result.status === 'recovered';
+    if (isRecovered) await saveDamagedCopy(storage, format.key, text);
+    return { status: 'loaded', data: result.data, isRecovered };
   } catch {
     return { status: 'readFailed' };
   }

@@ -8,13 +8,15 @@ interface TextVariantDefinition {
 
 // Cairo's natural line box is 1.87 em. 1.6 em is denser and still holds Arabic descenders.
 const LINE_HEIGHT_EM = 1.6;
+const DENSE_LINE_HEIGHT_EM = 1.5;
 
 function createVariant(
   weight: keyof typeof FONT_FAMILY,
   fontSize: number,
   maxFontScale = 2,
+  lineHeightEm = LINE_HEIGHT_EM,
 ): TextVariantDefinition {
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
+  const lineHeight = Math.round(fontSize * lineHeightEm);
   return { style: { fontFamily: FONT_FAMILY[weight], fontSize, lineHeight }, maxFontScale };
 }
 
@@ -32,7 +34,7 @@ export const TEXT_VARIANTS = {
   badge: createVariant('bold', 12),
   cell: createVariant('regular', 13, 1.1),
   cellStrong: createVariant('bold', 13, 1.1),
-  cellCaption: createVariant('regular', 10, 1.15),
+  cellCaption: createVariant('regular', 12, 1.1, DENSE_LINE_HEIGHT_EM),
   tab: createVariant('regular', 11, 1.3),
 };
 

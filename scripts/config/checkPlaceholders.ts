@@ -1,4 +1,5 @@
-import { MOSQUE_FILE_NAME, type MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
+import { MOSQUE_FILE_NAME } from '@/lib/config/parseMosqueConfig';
 import { InputError } from '@/lib/InputError';
 
 // Matched against values from which white space and hyphens are removed.

@@ -1,10 +1,7 @@
-import {
-  MOSQUE_FILE_NAME,
-  type MosqueConfig,
-  TIMETABLE_FILE_NAME,
-} from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
+import { MOSQUE_FILE_NAME, TIMETABLE_FILE_NAME } from '@/lib/config/parseMosqueConfig';
 import { InputError } from '@/lib/InputError';
-import type { DayTimes } from '@/lib/prayer/getDayTimes';
+import type { DayTimes } from '@/lib/prayer/DayTimes';
 import { listPrayerOccurrences, type PrayerOccurrence } from '@/lib/prayer/prayerPeriod';
 import { formatZonedClockTime } from '@/lib/time/timezone';
 

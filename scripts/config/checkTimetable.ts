@@ -1,4 +1,5 @@
-import { type MosqueConfig, TIMETABLE_FILE_NAME } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
+import { TIMETABLE_FILE_NAME } from '@/lib/config/parseMosqueConfig';
 import { InputError } from '@/lib/InputError';
 import { findTimetableDay } from '@/lib/prayer/timetable';
 import { countDaysBetween, type IsoDate } from '@/lib/time/isoDate';

@@ -1,4 +1,4 @@
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { formatHijriMonth } from '@/lib/hijri/monthStarts';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
 import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';

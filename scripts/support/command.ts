@@ -1,6 +1,6 @@
 import { Command, InvalidArgumentError } from 'commander';
 
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { InputError } from '@/lib/InputError';
 import type { IsoDate } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';

@@ -3,23 +3,19 @@ import path from 'node:path';
 
 import { z } from 'zod/v3';
 
-import { createField } from '@/lib/config/fields';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { parseConfigFile } from '@/lib/config/parseConfigFile';
 import {
   MOSQUE_FILE_NAME,
-  type MosqueConfig,
   parseMosqueConfig,
   TIMETABLE_FILE_NAME,
 } from '@/lib/config/parseMosqueConfig';
+import { isoDateField } from '@/lib/fields';
 import { timetableDaySchema } from '@/lib/prayer/timetable';
-import { isIsoDate } from '@/lib/time/isoDate';
 
 import { loadJsonFile } from './files';
 
-const timetableDaysSchema = z.record(
-  createField(z.string().refine(isIsoDate), 'a date as "YYYY-MM-DD"'),
-  timetableDaySchema,
-);
+const timetableDaysSchema = z.record(isoDateField, timetableDaySchema);
 
 /** Unlike the app, which validates a timetable day when it reads it, this validates every day. */
 export function loadConfig(configDirectory: string): MosqueConfig {

@@ -1,7 +1,8 @@
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
 import { findHoliday } from '@/lib/hijri/holidays';
-import type { DayTimes } from '@/lib/prayer/getDayTimes';
+import { listJumaTimes } from '@/lib/prayer/congregation';
+import type { DayTimes } from '@/lib/prayer/DayTimes';
 import { OBLIGATORY_PRAYERS, PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 import { formatIsoDate } from '@/lib/time/isoDate';
 import { formatZonedClockTime } from '@/lib/time/timezone';
@@ -13,12 +14,11 @@ const HEADER = [
   'holiday',
   'source',
   ...OBLIGATORY_PRAYERS.map((prayer) => `${prayer}_iqama`),
+  'juma',
 ];
 
-function formatCells(
-  config: MosqueConfig,
-  { date, times, iqamaTimes, source }: DayTimes,
-): string[] {
+function formatCells(config: MosqueConfig, day: DayTimes): string[] {
+  const { date, times, iqamas, source } = day;
   const { monthStartOverrides, timezone } = config;
   const hijriDate = calculateHijriDate({ monthStartOverrides, hijriAdjust: 0 }, date);
   const formatTimeCell = (time: Date | undefined): string =>
@@ -29,7 +29,8 @@ function formatCells(
     formatIsoDate(hijriDate),
     findHoliday(hijriDate) ?? '',
     source,
-    ...OBLIGATORY_PRAYERS.map((prayer) => formatTimeCell(iqamaTimes[prayer])),
+    ...OBLIGATORY_PRAYERS.map((prayer) => formatTimeCell(iqamas[prayer]?.time)),
+    listJumaTimes(day).map(formatTimeCell).join('/'),
   ];
 }
 

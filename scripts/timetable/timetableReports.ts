@@ -1,5 +1,5 @@
 import { joinRange } from '@/i18n/joinText';
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { calculateDayTimes } from '@/lib/prayer/calculateDayTimes';
 import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 import { createPrayerInstant, type Timetable } from '@/lib/prayer/timetable';

@@ -73,14 +73,17 @@ test('a postal code resolves through the bundled table', async ({ page }) => {
 });
 
 test('no screen sends a request to another host or logs an error', async ({ page, baseURL }) => {
-  const faults = [];
-  page.on('request', (request) => request.url().startsWith(baseURL) || faults.push(request.url()));
-  page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+  const violations = [];
+  page.on(
+    'request',
+    (request) => request.url().startsWith(baseURL) || violations.push(request.url()),
+  );
+  page.on('console', (message) => message.type() === 'error' && violations.push(message.text()));
   await openPreview(page);
 
   for (const { control } of listNavigationSteps(page, 'en')) await control.click();
 
-  expect(faults).toEqual([]);
+  expect(violations).toEqual([]);
 });
 
 test("the reminders do not depend on the phone's timezone", async ({ browser }) => {

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { LANGUAGES } from '@/lib/languages';
 
-import { applyFontScale, listSmallTargets, listTextFaults } from './layoutChecks';
+import { applyFontScale, listSmallTargets, listTextViolations } from './layoutChecks';
 import { listNavigationSteps } from './navigationSteps';
 import { openPreview } from './preview';
 
@@ -14,14 +14,14 @@ const DISPLAYS = [
 
 for (const language of LANGUAGES) {
   for (const { width, height, fontScale } of DISPLAYS) {
-    test(`no screen has a layout fault in ${language} at ${width}x${height} with font scale ${fontScale}`, async ({
+    test(`no screen has a layout violation in ${language} at ${width}x${height} with font scale ${fontScale}`, async ({
       page,
     }) => {
       await page.setViewportSize({ width, height });
       // Sunrise, which has the longest name, is next, and Fajr's iqama is pending.
       await openPreview(page, language, { now: '2027-01-08T06:15:00+01:00' });
       await applyFontScale(page, fontScale);
-      const faults = new Set();
+      const violations = new Set();
 
       for (const { screenName, control } of listNavigationSteps(page, language)) {
         await control.click();
@@ -31,12 +31,12 @@ for (const language of LANGUAGES) {
           path: `test-results/screens/${language}-${width}-${fontScale}/${screenName}.png`,
           animations: 'disabled',
         });
-        [...(await listTextFaults(page)), ...(await listSmallTargets(page))].forEach((fault) =>
-          faults.add(fault),
+        [...(await listTextViolations(page)), ...(await listSmallTargets(page))].forEach(
+          (violation) => violations.add(violation),
         );
       }
 
-      expect([...faults]).toEqual([]);
+      expect([...violations]).toEqual([]);
     });
   }
 

@@ -3,6 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 import { createTranslator } from '@/i18n/createTranslator';
 import type { Language } from '@/lib/languages';
 
+import appJson from '../../app.json';
+
 export interface NavigationStep {
   /** What the click opens. It is absent for a step that only navigates. */
   screenName?: string;
@@ -11,7 +13,7 @@ export interface NavigationStep {
 
 /** Returns the clicks that lead from Today through every screen and sheet. */
 export function listNavigationSteps(page: Page, language: Language): NavigationStep[] {
-  const t = createTranslator(language);
+  const t = createTranslator(language, appJson.expo.name);
   const findControl = (role: Parameters<Page['getByRole']>[0], name: string) =>
     page.getByRole(role, { name }).last();
   const findButton = (name: string) => findControl('button', name);

@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { createTranslator } from '@/i18n/createTranslator';
 import type { Language } from '@/lib/languages';
 
+import appJson from '../../app.json';
+
 /** Opens a fresh install and confirms the language sheet. */
 export async function openPreview(page: Page, language: Language = 'en', parameters = {}) {
   const query = new URLSearchParams({
@@ -13,6 +15,9 @@ export async function openPreview(page: Page, language: Language = 'en', paramet
   });
   await page.goto(`/?${query}`);
   await page
-    .getByRole('button', { name: createTranslator(language)('common.continue'), exact: true })
+    .getByRole('button', {
+      name: createTranslator(language, appJson.expo.name)('common.continue'),
+      exact: true,
+    })
     .click();
 }

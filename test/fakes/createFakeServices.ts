@@ -11,6 +11,7 @@ import { FakeCompassSensor } from '../../dev/fakes/FakeCompassSensor';
 import { FakeHapticFeedback } from '../../dev/fakes/FakeHapticFeedback';
 import { FakeLinkOpener } from '../../dev/fakes/FakeLinkOpener';
 import { FakeLocationSource } from '../../dev/fakes/FakeLocationSource';
+import { FakePrinter } from '../../dev/fakes/FakePrinter';
 import { FakeReminderScheduler } from '../../dev/fakes/FakeReminderScheduler';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -34,5 +35,6 @@ export function createFakeServices(now = '2027-01-07T10:00:00+01:00') {
     postalLookup: createFakePostalLookup(),
     eventsSource: new FakeEventsSource(),
     calendarExporter: new FakeCalendarExporter(),
+    printer: new FakePrinter(),
   } satisfies AppServices;
 }

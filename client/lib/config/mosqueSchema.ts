@@ -1,19 +1,19 @@
 import { z } from 'zod/v3';
 
 import { createRecord } from '@/lib/collections';
-import { findMonthStartViolation } from '@/lib/hijri/monthStarts';
-import { CALCULATION_METHODS, PRESET_ANGLES } from '@/lib/prayer/calculationMethods';
-import { OBLIGATORY_PRAYERS, PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
-import { isIsoDate } from '@/lib/time/isoDate';
-import { isValidTimezone } from '@/lib/time/timezone';
-
 import {
   clockTimeField,
   createDegreesField,
   createField,
   httpsUrlField,
+  isoDateField,
   textField,
-} from './fields';
+} from '@/lib/fields';
+import { findMonthStartViolation } from '@/lib/hijri/monthStarts';
+import { CALCULATION_METHODS, PRESET_ANGLES } from '@/lib/prayer/calculationMethods';
+import { congregationRuleField, fajrRuleField } from '@/lib/prayer/CongregationRule';
+import { OBLIGATORY_PRAYERS, PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
+import { isValidTimezone } from '@/lib/time/timezone';
 
 const angleField = createDegreesField(10, 21);
 
@@ -31,10 +31,12 @@ const offsetField = createField(
   'a whole number of minutes from -120 to 120',
 );
 
-const iqamaRuleField = createField(
-  z.union([z.number().int().min(0).max(180), clockTimeField]),
-  'the minutes after the start (0 to 180) or a 24-hour time as "HH:mm"',
-);
+const iqamaRulesSchema = z
+  .strictObject({
+    ...createRecord(OBLIGATORY_PRAYERS, () => congregationRuleField.optional()),
+    fajr: fajrRuleField.optional(),
+  })
+  .default({});
 
 const hijriMonthStartsSchema = z
   .record(
@@ -42,7 +44,7 @@ const hijriMonthStartsSchema = z
       z.string().regex(/^1[45]\d\d-(0[1-9]|1[0-2])$/),
       'keyed by a Hijri month such as "1448-09"',
     ),
-    createField(z.string().refine(isIsoDate), 'a date as "YYYY-MM-DD"'),
+    isoDateField,
   )
   .superRefine((announcedStarts, context) => {
     for (const [hijriMonth, date] of Object.entries(announcedStarts)) {
@@ -62,6 +64,7 @@ export type BankAccount = z.infer<typeof bankAccountSchema>;
 export const mosqueSchema = z
   .strictObject({
     name: textField,
+    shortName: textField.optional(),
     city: textField,
     address: textField,
     latitude: createDegreesField(-90, 90),
@@ -82,14 +85,11 @@ export const mosqueSchema = z
     offsets: z.strictObject(createRecord(PRAYER_KEYS, () => offsetField.default(0))).default({}),
     hijriMonthStarts: hijriMonthStartsSchema.default({}),
 
-    iqamaRules: z
-      .strictObject(createRecord(OBLIGATORY_PRAYERS, () => iqamaRuleField.optional()))
-      .default({}),
-    jumaTime: clockTimeField,
+    iqamaRules: iqamaRulesSchema,
+    ramadanIqamaRules: iqamaRulesSchema,
+    jumaTime: congregationRuleField,
     jumaTimeDst: clockTimeField.optional(),
-    additionalJumaTimes: z
-      .array(z.strictObject({ time: clockTimeField, dstTime: clockTimeField.optional() }))
-      .default([]),
+    additionalJumaTimes: z.array(congregationRuleField).default([]),
 
     calendarId: createField(
       z.string().regex(/^[^\s/@]+@[^\s/@]+$/),
@@ -105,7 +105,14 @@ export const mosqueSchema = z
     contactMessagingUrl: httpsUrlField.optional(),
     bankAccount: bankAccountSchema.optional(),
   })
-  .transform((fields, context) => {
+  .refine(
+    ({ jumaTime, jumaTimeDst }) => jumaTimeDst === undefined || typeof jumaTime === 'string',
+    {
+      path: ['jumaTimeDst'],
+      message: 'must be omitted unless jumaTime is a time as "HH:mm"',
+    },
+  )
+  .transform(({ jumaTime, jumaTimeDst, additionalJumaTimes, ...fields }, context) => {
     function resolveAngle(key: 'fajrAngle' | 'ishaAngle'): number {
       const angle = fields[key] ?? PRESET_ANGLES[fields.calcMethod]?.[key];
       if (angle !== undefined) return angle;
@@ -116,8 +123,15 @@ export const mosqueSchema = z
       });
       return z.NEVER;
     }
+    const firstJumaRule =
+      typeof jumaTime === 'string' && jumaTimeDst
+        ? { time: jumaTime, dstTime: jumaTimeDst }
+        : jumaTime;
+
     return {
       ...fields,
+      shortName: fields.shortName ?? fields.name,
+      jumaRules: [firstJumaRule, ...additionalJumaTimes],
       fajrAngle: resolveAngle('fajrAngle'),
       ishaAngle: resolveAngle('ishaAngle'),
     };

@@ -6,6 +6,7 @@ import {
   convertFromMonthIndex,
   convertToMonthIndex,
   type HijriDate,
+  RAMADAN,
 } from './ummAlQura';
 
 /** Umm al-Qura, modified by the mosque's month starts and then by the member's adjustment. */
@@ -39,4 +40,8 @@ export function calculateGregorianDate(
 ): IsoDate {
   const monthStart = getMonthStart(monthStartOverrides, convertToMonthIndex(year, month));
   return convertFromEpochDay(monthStart + day - 1 - hijriAdjust);
+}
+
+export function isInRamadan(calendar: HijriCalendar, date: IsoDate): boolean {
+  return calculateHijriDate(calendar, date).month === RAMADAN;
 }

@@ -1,5 +1,4 @@
 import { createRange } from '@/lib/collections';
-import type { PrayerKey } from '@/lib/prayer/prayerKeys';
 import { type DateRange, isInRange, type IsoDate } from '@/lib/time/isoDate';
 
 import { calculateGregorianDate, calculateHijriDate, type HijriCalendar } from './hijriCalendar';
@@ -18,7 +17,6 @@ const HOLIDAYS = [
 export const HOLIDAYS_PER_YEAR = HOLIDAYS.length;
 
 export type HolidayKey = (typeof HOLIDAYS)[number]['key'];
-export type FastingLabel = 'suhurEnds' | 'iftar';
 
 export interface HolidayOccurrence {
   holiday: HolidayKey;
@@ -46,15 +44,4 @@ export function listHolidays(calendar: HijriCalendar, range: DateRange): Holiday
       })),
     )
     .filter(({ date }) => isInRange(date, range));
-}
-
-/** date is the date of the prayer, which after Isha is not the current date. */
-export function findFastingLabel(
-  calendar: HijriCalendar,
-  date: IsoDate,
-  prayer: PrayerKey,
-): FastingLabel | null {
-  if (prayer !== 'fajr' && prayer !== 'maghrib') return null;
-  if (calculateHijriDate(calendar, date).month !== RAMADAN) return null;
-  return prayer === 'fajr' ? 'suhurEnds' : 'iftar';
 }

@@ -1,4 +1,5 @@
-import { convertToEpochDay, type IsoDate, padNumber } from '@/lib/time/isoDate';
+import { padNumber } from '@/lib/text';
+import { convertToEpochDay, type IsoDate } from '@/lib/time/isoDate';
 
 import { convertFromMonthIndex, convertToMonthIndex, getUmmAlQuraMonthStart } from './ummAlQura';
 
@@ -52,13 +53,13 @@ function shiftAdjacentStarts(
   monthIndex: number,
   step: 1 | -1,
 ): void {
-  const start = getMonthStart(overrides, monthIndex);
-  const monthDays = Math.abs(getMonthStart(overrides, monthIndex + step) - start);
-  const validMonthDays = Math.min(Math.max(monthDays, MIN_MONTH_DAYS), MAX_MONTH_DAYS);
-  if (monthDays === validMonthDays) return;
-
-  overrides.set(monthIndex + step, start + step * validMonthDays);
-  shiftAdjacentStarts(overrides, monthIndex + step, step);
+  for (let index = monthIndex; ; index += step) {
+    const start = getMonthStart(overrides, index);
+    const monthDays = Math.abs(getMonthStart(overrides, index + step) - start);
+    const validMonthDays = Math.min(Math.max(monthDays, MIN_MONTH_DAYS), MAX_MONTH_DAYS);
+    if (monthDays === validMonthDays) return;
+    overrides.set(index + step, start + step * validMonthDays);
+  }
 }
 
 /**

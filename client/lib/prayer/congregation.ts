@@ -1,9 +1,5 @@
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
-import { parseClockTime } from '@/lib/time/clockTime';
-import { addDays, isFridayDate, type IsoDate } from '@/lib/time/isoDate';
-import { createZonedInstant, getDstOffsetMinutes } from '@/lib/time/timezone';
-
-import type { PrayerOccurrence } from './prayerPeriod';
+import type { DayTimes } from './DayTimes';
+import type { PrayerKey } from './prayerKeys';
 
 export interface Congregation {
   kind: 'iqama' | 'juma';
@@ -11,33 +7,18 @@ export interface Congregation {
   times: Date[];
 }
 
-/** Returns date itself if it is a Friday. */
-export function getNextFriday(date: IsoDate): IsoDate {
-  return isFridayDate(date) ? date : getNextFriday(addDays(date, 1));
-}
-
-/** Returns the start of each sitting on friday, in the order of the config. */
-export function listJumaTimes(config: MosqueConfig, friday: IsoDate): Date[] {
-  const isDst = getDstOffsetMinutes(friday, config.timezone) > 0;
-  const sittings = [
-    { time: config.jumaTime, dstTime: config.jumaTimeDst },
-    ...config.additionalJumaTimes,
-  ];
-  return sittings.map(({ time, dstTime }) =>
-    createZonedInstant(friday, parseClockTime(isDst && dstTime ? dstTime : time), config.timezone),
-  );
+/** Returns the sittings in chronological order. */
+export function listJumaTimes({ jumaSittings }: DayTimes): Date[] {
+  return jumaSittings
+    .map(({ time }) => time)
+    .sort((left, right) => left.getTime() - right.getTime());
 }
 
 /** Returns when the mosque prays together. On a Friday the Juma times replace Dhuhr's iqama. */
-export function findCongregation(
-  config: MosqueConfig,
-  { prayer, date, iqamaTime }: PrayerOccurrence,
-): Congregation | null {
-  if (prayer === 'dhuhr' && isFridayDate(date)) {
-    return {
-      kind: 'juma',
-      times: listJumaTimes(config, date).sort((left, right) => left.getTime() - right.getTime()),
-    };
+export function findCongregation(day: DayTimes, prayer: PrayerKey): Congregation | null {
+  if (prayer === 'dhuhr' && day.jumaSittings.length > 0) {
+    return { kind: 'juma', times: listJumaTimes(day) };
   }
-  return iqamaTime ? { kind: 'iqama', times: [iqamaTime] } : null;
+  const iqama = day.iqamas[prayer];
+  return iqama ? { kind: 'iqama', times: [iqama.time] } : null;
 }

@@ -1,60 +1,32 @@
-import { createRecord } from '@/lib/collections';
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
-import { addMinutes } from '@/lib/time/durations';
 import type { IsoDate } from '@/lib/time/isoDate';
 
 import { calculateDayTimes } from './calculateDayTimes';
-import {
-  OBLIGATORY_PRAYERS,
-  type ObligatoryPrayer,
-  PRAYER_KEYS,
-  type PrayerKey,
-} from './prayerKeys';
-import { createPrayerInstant, findTimetableDay } from './timetable';
+import type { DayTimes, StartTimes } from './DayTimes';
+import { findRepeatedTimes } from './findRepeatedTimes';
+import type { PrayerConfig } from './PrayerConfig';
+import { resolveCongregations } from './resolveCongregations';
+import { createPrayerInstants, findTimetableDay, type TimetableDay } from './timetable';
 
-export interface DayTimes {
-  date: IsoDate;
-  /** An Isha after midnight belongs to this record although its instant is on the next date. */
-  times: Record<PrayerKey, Date>;
-  iqamaTimes: Partial<Record<PrayerKey, Date>>;
-  source: 'timetable' | 'calculated';
-}
-
-function findRuleIqama(
-  config: MosqueConfig,
+function getStartTimes(
+  config: PrayerConfig,
   date: IsoDate,
-  prayer: ObligatoryPrayer,
-  start: Date,
-): Date | undefined {
-  const rule = config.iqamaRules[prayer];
-  if (rule === undefined) return undefined;
-  if (typeof rule === 'number') return addMinutes(start, rule);
-
-  const fixedTime = createPrayerInstant(date, prayer, rule, config.timezone);
-  return fixedTime < start ? start : fixedTime;
+  timetableDay: TimetableDay | undefined,
+): StartTimes {
+  if (timetableDay) {
+    const times = createPrayerInstants(date, timetableDay, config.timezone);
+    return { date, times, source: 'timetable' };
+  }
+  const repeatedTimes = findRepeatedTimes(config, date);
+  return repeatedTimes ?? { date, times: calculateDayTimes(config, date), source: 'calculated' };
 }
 
-/** The single source of a day's times: the mosque's timetable, or else the calculation. */
-export function getDayTimes(config: MosqueConfig, date: IsoDate): DayTimes {
+/** The single source of a day's times: the timetable, another year of it, or the calculation. */
+export function getDayTimes(config: PrayerConfig, date: IsoDate): DayTimes {
   const timetableDay = findTimetableDay(config.timetable, date);
-  const times = timetableDay
-    ? createRecord(PRAYER_KEYS, (prayer) =>
-        createPrayerInstant(date, prayer, timetableDay[prayer], config.timezone),
-      )
-    : calculateDayTimes(config, date);
-
-  const iqamaTimes = createRecord(OBLIGATORY_PRAYERS, (prayer) => {
-    const clockTime = timetableDay?.iqama?.[prayer];
-    if (clockTime === undefined) return findRuleIqama(config, date, prayer, times[prayer]);
-    return clockTime === null
-      ? undefined
-      : createPrayerInstant(date, prayer, clockTime, config.timezone);
-  });
-
-  return { date, times, iqamaTimes, source: timetableDay ? 'timetable' : 'calculated' };
+  return resolveCongregations(config, getStartTimes(config, date, timetableDay), timetableDay);
 }
 
 /** True for a calculated day of a mosque that has a timetable for other days. */
-export function isOutsideTimetable(config: MosqueConfig, { source }: DayTimes): boolean {
+export function isOutsideTimetable(config: PrayerConfig, { source }: DayTimes): boolean {
   return source === 'calculated' && config.timetableRange !== null;
 }

@@ -1,8 +1,10 @@
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
 import { addDays, type IsoDate } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';
 
-import { type DayTimes, getDayTimes } from './getDayTimes';
+import { type Congregation, findCongregation } from './congregation';
+import type { DayTimes } from './DayTimes';
+import { getDayTimes } from './getDayTimes';
+import type { PrayerConfig } from './PrayerConfig';
 import { PRAYER_KEYS, type PrayerKey } from './prayerKeys';
 
 export interface PrayerOccurrence {
@@ -10,7 +12,7 @@ export interface PrayerOccurrence {
   /** The date of the timetable row, which for an Isha after midnight is the previous day. */
   date: IsoDate;
   time: Date;
-  iqamaTime: Date | undefined;
+  congregation: Congregation | null;
 }
 
 /** The part of one date that lies between two consecutive prayer times. */
@@ -20,16 +22,16 @@ export interface PrayerPeriod {
   next: PrayerOccurrence;
 }
 
-export function listPrayerOccurrences({ date, times, iqamaTimes }: DayTimes): PrayerOccurrence[] {
+export function listPrayerOccurrences(day: DayTimes): PrayerOccurrence[] {
   return PRAYER_KEYS.map((prayer) => ({
     prayer,
-    date,
-    time: times[prayer],
-    iqamaTime: iqamaTimes[prayer],
+    date: day.date,
+    time: day.times[prayer],
+    congregation: findCongregation(day, prayer),
   }));
 }
 
-export function calculatePrayerPeriod(config: MosqueConfig, now: Date): PrayerPeriod {
+export function calculatePrayerPeriod(config: PrayerConfig, now: Date): PrayerPeriod {
   const today = getZonedDate(now, config.timezone);
   const occurrences = [-1, 0, 1].flatMap((dayOffset) =>
     listPrayerOccurrences(getDayTimes(config, addDays(today, dayOffset))),

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { createRecord } from '@/lib/collections';
-import { clockTimeField } from '@/lib/config/fields';
+import { clockTimeField } from '@/lib/fields';
 import { type ClockTime, NOON_MINUTE, parseClockTime } from '@/lib/time/clockTime';
 import { MINUTES_PER_DAY } from '@/lib/time/durations';
 import type { DateRange, IsoDate } from '@/lib/time/isoDate';
@@ -9,7 +9,8 @@ import { createZonedInstant } from '@/lib/time/timezone';
 
 import { OBLIGATORY_PRAYERS, PRAYER_KEYS, type PrayerKey } from './prayerKeys';
 
-export const TIMETABLE_FORMAT_VERSION = 1;
+/** Version 1 lacks only the optional juma cell, so it loads without a migration. */
+export const TIMETABLE_FORMAT_VERSION = 2;
 
 export const timetableDaySchema = z.strictObject({
   ...createRecord(PRAYER_KEYS, () => clockTimeField),
@@ -17,6 +18,8 @@ export const timetableDaySchema = z.strictObject({
   iqama: z
     .strictObject(createRecord(OBLIGATORY_PRAYERS, () => clockTimeField.nullish()))
     .optional(),
+  // The sittings of a Friday; an absent key defers to the config.
+  juma: z.array(clockTimeField).min(1).optional(),
 });
 export type TimetableDay = z.infer<typeof timetableDaySchema>;
 
@@ -46,6 +49,16 @@ export function createPrayerInstant(
   timezone: string,
 ): Date {
   return createZonedInstant(date, parsePrayerClockTime(prayer, clockTime), timezone);
+}
+
+export function createPrayerInstants(
+  date: IsoDate,
+  day: TimetableDay,
+  timezone: string,
+): Record<PrayerKey, Date> {
+  return createRecord(PRAYER_KEYS, (prayer) =>
+    createPrayerInstant(date, prayer, day[prayer], timezone),
+  );
 }
 
 /** Returns null for an empty timetable. Dates within the range may be absent. */

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/lib/coordinates';
-import { DAY_MS, isYoungerThan } from '@/lib/time/durations';
+import { DAY_MS, isWithinMaxAge } from '@/lib/time/durations';
 
 export interface QiblaLocation extends Coordinates {
   source: 'gps' | 'postal';
@@ -10,5 +10,5 @@ export interface QiblaLocation extends Coordinates {
 }
 
 export function isLocationReusable(location: QiblaLocation | null, now: Date): boolean {
-  return location !== null && isYoungerThan(location.obtainedAt, DAY_MS, now);
+  return location !== null && isWithinMaxAge(location.obtainedAt, DAY_MS, now);
 }

@@ -1,5 +1,4 @@
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
-import { listJumaTimes } from '@/lib/prayer/congregation';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
 import {
   isObligatoryPrayer,
@@ -68,7 +67,7 @@ export function planReminders(
   const jumaReminders = dates
     .filter((date) => settings.jumaEnabled && isFridayDate(date))
     .flatMap((friday) => {
-      const jumaTimes = listJumaTimes(config, friday);
+      const jumaTimes = getDayTimes(config, friday).jumaSittings.map(({ time }) => time);
       const time = jumaTimes[getJumaSittingIndex(settings, jumaTimes.length)];
       return time ? [createReminder('juma', friday, time, settings.jumaLeadMinutes)] : [];
     })

@@ -1,5 +1,6 @@
+import { padNumber } from '@/lib/text';
+
 import { MINUTES_PER_DAY } from './durations';
-import { padNumber } from './isoDate';
 
 /** A time of day as HH:mm, from 00:00 to 23:59. */
 export type ClockTime = string;

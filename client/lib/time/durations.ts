@@ -37,7 +37,7 @@ export function splitSeconds(totalSeconds: number): DurationParts {
 }
 
 /** False for an isoDateTime after now, whose age is unknown because the clock was set back. */
-export function isYoungerThan(isoDateTime: string, maxAgeMs: number, now: Date): boolean {
+export function isWithinMaxAge(isoDateTime: string, maxAgeMs: number, now: Date): boolean {
   const ageMs = now.getTime() - Date.parse(isoDateTime);
   return ageMs >= 0 && ageMs < maxAgeMs;
 }

@@ -1,4 +1,5 @@
 import { createRange } from '@/lib/collections';
+import { padNumber } from '@/lib/text';
 
 import { DAY_MS, DAYS_PER_WEEK } from './durations';
 
@@ -21,10 +22,6 @@ export interface DateRange {
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const EPOCH_WEEKDAY_INDEX = 3;
 const FRIDAY_INDEX = 4;
-
-export function padNumber(value: number, length = 2): string {
-  return String(value).padStart(length, '0');
-}
 
 export function formatIsoDate({ year, month, day }: DateParts): IsoDate {
   return `${padNumber(year, 4)}-${padNumber(month)}-${padNumber(day)}`;
@@ -79,6 +76,11 @@ export function getWeekdayIndex(date: IsoDate): number {
 
 export function isFridayDate(date: IsoDate): boolean {
   return getWeekdayIndex(date) === FRIDAY_INDEX;
+}
+
+/** Returns date itself if it is a Friday. */
+export function getNextFriday(date: IsoDate): IsoDate {
+  return addDays(date, (FRIDAY_INDEX - getWeekdayIndex(date) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
 /** Returns the month that is monthOffset months after the month of date. */

@@ -7,7 +7,7 @@ import { TextButton } from '@/components/TextButton';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLayoutDirection, useLocalizer } from '@/i18n/localizerContext';
 import { getLanguageDirection, type Language, LANGUAGE_NAMES, LANGUAGES } from '@/lib/languages';
-import { findStorageFault, syncAllStores } from '@/stores/createStores';
+import { findStorageError, syncAllStores } from '@/stores/createStores';
 
 import { useStoredSettings } from './useStoredSettings';
 
@@ -40,7 +40,7 @@ export function LanguageSheet({ onClose }: Props): ReactNode {
   async function restartApp(): Promise<void> {
     // A restart would discard unsaved changes, so after a failed save the storage notice shows.
     await syncAllStores(stores);
-    if (findStorageFault(stores)) onClose();
+    if (findStorageError(stores)) onClose();
     else await services.deviceLocale.restartApp();
   }
 

@@ -7,12 +7,13 @@ import { usePrayerPeriod } from '@/hooks/usePrayerPeriod';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { createRange } from '@/lib/collections';
-import { getNextFriday, listJumaTimes } from '@/lib/prayer/congregation';
+import { getDayTimes } from '@/lib/prayer/getDayTimes';
 import {
   getJumaSittingIndex,
   JUMA_LEAD_MINUTES,
   LEAD_MINUTES,
 } from '@/lib/reminders/reminderSettings';
+import { getNextFriday } from '@/lib/time/isoDate';
 
 import { ChoiceItem } from './ChoiceItem';
 import { ReminderScheduleItem } from './ReminderScheduleItem';
@@ -24,7 +25,9 @@ export function ReminderSettingsGroup(): ReactNode {
   const [settings, changeSettings] = useStoredSettings(stores.reminderSettings);
   const canNotify = useCanNotify();
   const { today } = usePrayerPeriod();
-  const sittingLabels = listJumaTimes(config, getNextFriday(today)).map(formatTimeOfDay);
+  const sittingLabels = getDayTimes(config, getNextFriday(today)).jumaSittings.map(({ time }) =>
+    formatTimeOfDay(time),
+  );
 
   function formatLeadTime(count: number): string {
     return count === 0 ? t('reminders.atStart') : t('reminders.minutesBefore', { count });

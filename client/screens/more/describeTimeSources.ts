@@ -1,6 +1,6 @@
 import type { Localizer } from '@/i18n/createLocalizer';
 import { joinLabel } from '@/i18n/joinText';
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 
 /** Returns the sentences that tell a member how the mosque's times are determined. */

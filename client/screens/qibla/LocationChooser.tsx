@@ -15,7 +15,7 @@ interface Props {
 
 /** The form comes first, so that its field and results stay above the keyboard. */
 export function LocationChooser({ failure, hasLocation }: Props): ReactNode {
-  const { locator, services } = useRuntime();
+  const { locationController, services } = useRuntime();
   const { t } = useLocalizer();
   const settingsAction = {
     label: t('common.openSettings'),
@@ -23,7 +23,7 @@ export function LocationChooser({ failure, hasLocation }: Props): ReactNode {
   };
   return (
     <>
-      <PlaceSearchForm onSelect={locator.selectPlace} />
+      <PlaceSearchForm onSelect={locationController.selectPlace} />
       {failure && (
         <NoticeBanner
           title={t(`location.failures.${failure}`)}
@@ -35,13 +35,13 @@ export function LocationChooser({ failure, hasLocation }: Props): ReactNode {
         icon="locate-outline"
         label={t('location.update')}
         appearance="secondary"
-        onPress={locator.requestGpsLocation}
+        onPress={locationController.requestGpsLocation}
       />
       {hasLocation && (
         <TextButton
           label={t('location.keep')}
           appearance="secondary"
-          onPress={locator.cancelSearch}
+          onPress={locationController.cancelSearch}
         />
       )}
     </>

@@ -21,7 +21,7 @@ function formatAge(t: TFunction, ageMs: number): string {
 }
 
 export function LocationItem({ location: { source, label, obtainedAt }, now }: Props): ReactNode {
-  const { locator } = useRuntime();
+  const { locationController } = useRuntime();
   const { t, isolateText } = useLocalizer();
   const gpsLabel =
     label === '' ? t('location.gps') : t('location.near', { town: isolateText(label) });
@@ -34,12 +34,12 @@ export function LocationItem({ location: { source, label, obtainedAt }, now }: P
       <IconButton
         icon="locate-outline"
         label={t('location.update')}
-        onPress={locator.requestGpsLocation}
+        onPress={locationController.requestGpsLocation}
       />
       <IconButton
         icon="search-outline"
         label={t('location.change')}
-        onPress={locator.startSearch}
+        onPress={locationController.startSearch}
       />
     </ListItem>
   );

@@ -32,10 +32,10 @@ export function PlaceSearchForm({ onSelect }: Props): ReactNode {
 
   return (
     <Surface style={styles.form}>
-      <AppText variant="label">{t('location.field')}</AppText>
+      <AppText variant="label">{t('search.field')}</AppText>
       <View style={styles.inputRow}>
         <TextInput
-          aria-label={t('location.field')}
+          aria-label={t('search.field')}
           value={text}
           maxLength={MAX_QUERY_LENGTH}
           autoCorrect={false}
@@ -45,7 +45,7 @@ export function PlaceSearchForm({ onSelect }: Props): ReactNode {
           onSubmitEditing={submitSearch}
           style={[styles.input, inputColors, textDirection === 'rtl' && styles.rightToLeftInput]}
         />
-        <IconButton icon="search-outline" label={t('location.search')} onPress={submitSearch} />
+        <IconButton icon="search-outline" label={t('search.submit')} onPress={submitSearch} />
       </View>
       {errorMessage !== null && (
         <AppText role="alert" color="danger">
@@ -64,14 +64,14 @@ export function PlaceSearchForm({ onSelect }: Props): ReactNode {
         ))}
       </View>
       <AppText variant="caption" color="secondaryText">
-        {t('location.country')}
+        {t('search.country')}
       </AppText>
       <ChoicePills
-        label={t('location.country')}
+        label={t('search.country')}
         values={POSTAL_COUNTRIES}
         selectedValue={country}
         columnCount={3}
-        formatValue={(value) => t(`location.countries.${value}`)}
+        formatValue={(value) => t(`search.countries.${value}`)}
         onSelect={(value) => changeFields({ country: value })}
       />
     </Surface>

@@ -13,14 +13,14 @@ import { LocationChooser } from './LocationChooser';
 import { QiblaResult } from './QiblaResult';
 
 export function QiblaFinderScreen(): ReactNode {
-  const { locator } = useRuntime();
+  const { locationController } = useRuntime();
   const { t } = useLocalizer();
-  const activity = useStore(locator.status, (status) => status.activity);
+  const activity = useStore(locationController.status, (status) => status.activity);
   const isActive = useIsScreenActive();
 
   useEffect(() => {
-    if (isActive) void locator.refreshExpiredLocation();
-  }, [isActive, locator]);
+    if (isActive) void locationController.refreshExpiredLocation();
+  }, [isActive, locationController]);
 
   return (
     <ScreenFrame title={t('tabs.qibla')}>
@@ -33,9 +33,9 @@ export function QiblaFinderScreen(): ReactNode {
 }
 
 function QiblaContent(): ReactNode {
-  const { locator, stores } = useRuntime();
+  const { locationController, stores } = useRuntime();
   const { t } = useLocalizer();
-  const { activity, failure } = useStore(locator.status);
+  const { activity, failure } = useStore(locationController.status);
   const location = useStore(stores.qiblaLocation, ({ data }) => data);
 
   if (activity === 'searching') {
@@ -51,7 +51,7 @@ function QiblaContent(): ReactNode {
       <TextButton
         label={t('location.enterManually')}
         appearance="secondary"
-        onPress={locator.startSearch}
+        onPress={locationController.startSearch}
       />
     </StatusMessage>
   );

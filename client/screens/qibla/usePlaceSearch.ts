@@ -48,17 +48,17 @@ export function usePlaceSearch(onSelect: (place: Place) => void): PlaceSearch {
 
   async function submitSearch(): Promise<void> {
     if (query.kind === 'invalidPostalCode') {
-      showError(t('location.invalidCode', { length: POSTAL_CODE_LENGTHS[fields.country] }));
+      showError(t('search.invalidCode', { length: POSTAL_CODE_LENGTHS[fields.country] }));
     } else if (query.kind === 'postalCode') {
       const place = await postalLookup.findPostalCode(fields.country, query.text);
       if (place) onSelect(place);
-      else showError(t('location.notFound'));
+      else showError(t('search.notFound'));
     } else {
       const matches = await postalLookup.findTowns(townName);
       const town = findUnambiguousTown(matches, townName);
       if (town) onSelect(town);
       else if (matches.length === 0) {
-        showError(t(townName === '' ? 'location.failureMessage' : 'location.notFound'));
+        showError(t(townName === '' ? 'location.failureMessage' : 'search.notFound'));
       }
     }
   }

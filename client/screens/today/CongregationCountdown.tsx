@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { findCongregation } from '@/lib/prayer/congregation';
 import type { PrayerOccurrence } from '@/lib/prayer/prayerPeriod';
 import { countUnitsUntil, MINUTE_MS } from '@/lib/time/durations';
 
@@ -14,10 +12,9 @@ interface Props {
 
 /** The minutes until the iqama, or the next Juma sitting, of the prayer that has started. */
 export function CongregationCountdown({ currentPrayer }: Props): ReactNode {
-  const { config } = useRuntime();
   const { t } = useLocalizer();
   const now = useCurrentTime(MINUTE_MS);
-  const congregation = findCongregation(config, currentPrayer);
+  const { congregation } = currentPrayer;
   const nextTime = congregation?.times.find((time) => time > now);
   if (!congregation || !nextTime) return null;
 

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { findFastingLabel } from '@/lib/hijri/holidays';
+import { findFastingLabel } from '@/lib/prayer/findFastingLabel';
 import type { PrayerPeriod } from '@/lib/prayer/prayerPeriod';
 import { SPACING } from '@/theme/metrics';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLocalizer } from '@/i18n/localizerContext';
+import { padNumber } from '@/lib/text';
 import { countUnitsUntil, SECOND_MS, splitSeconds } from '@/lib/time/durations';
-import { padNumber } from '@/lib/time/isoDate';
 import { LEFT_TO_RIGHT, RADIUS, SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 

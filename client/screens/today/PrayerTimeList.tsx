@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { prayerRowStyles } from '@/components/prayerRowStyles';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { findFastingLabel } from '@/lib/hijri/holidays';
-import { findCongregation } from '@/lib/prayer/congregation';
-import type { DayTimes } from '@/lib/prayer/getDayTimes';
+import type { DayTimes } from '@/lib/prayer/DayTimes';
+import { findFastingLabel } from '@/lib/prayer/findFastingLabel';
 import {
   hasStarted,
   listPrayerOccurrences,
   type PrayerOccurrence,
   type PrayerPeriod,
 } from '@/lib/prayer/prayerPeriod';
-import { prayerRowStyles } from '@/theme/prayerRowStyles';
 
 import { PrayerTimeRow, type RowState } from './PrayerTimeRow';
 
@@ -29,7 +27,6 @@ function getRowState({ prayer, date, time }: PrayerOccurrence, period: PrayerPer
 }
 
 export function PrayerTimeList({ dayTimes, period }: Props): ReactNode {
-  const { config } = useRuntime();
   const { t, formatTimeOfDay, joinCaption } = useLocalizer();
   const calendar = useHijriCalendar();
   const { next, today } = period;
@@ -40,7 +37,7 @@ export function PrayerTimeList({ dayTimes, period }: Props): ReactNode {
   }
 
   function formatCaption(occurrence: PrayerOccurrence): string {
-    const congregation = findCongregation(config, occurrence);
+    const { congregation } = occurrence;
     const times = congregation?.times.map(formatTimeOfDay).join(' / ');
     return joinCaption([
       formatFastingLabel(occurrence),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { prayerRowStyles } from '@/components/prayerRowStyles';
 import { useRuntime } from '@/hooks/useRuntime';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
@@ -9,7 +10,6 @@ import type { PrayerOccurrence } from '@/lib/prayer/prayerPeriod';
 import { countDaysBetween } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';
 import { SPACING } from '@/theme/metrics';
-import { prayerRowStyles } from '@/theme/prayerRowStyles';
 import { usePalette } from '@/theme/usePalette';
 
 import { ReminderBell } from './ReminderBell';

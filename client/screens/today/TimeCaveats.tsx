@@ -4,7 +4,8 @@ import { AppText } from '@/components/AppText';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { type DayTimes, isOutsideTimetable } from '@/lib/prayer/getDayTimes';
+import type { DayTimes } from '@/lib/prayer/DayTimes';
+import { isOutsideTimetable } from '@/lib/prayer/getDayTimes';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { getUtcOffsetMinutes } from '@/lib/time/timezone';
 

@@ -13,7 +13,7 @@ import { useLocalizer } from '@/i18n/localizerContext';
 import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
 
-import { DatePickerSheet } from './DatePickerSheet';
+import { DatePickerSheet } from './datePicker/DatePickerSheet';
 import { DateStepper } from './DateStepper';
 import { DaySwipeArea } from './DaySwipeArea';
 import { HolidayBanner } from './HolidayBanner';

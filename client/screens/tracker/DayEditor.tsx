@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListGroup } from '@/components/ListGroup';
+import { prayerRowStyles } from '@/components/prayerRowStyles';
 import { SwitchItem } from '@/components/SwitchItem';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
@@ -10,7 +11,6 @@ import { OBLIGATORY_PRAYERS } from '@/lib/prayer/prayerKeys';
 import { hasStarted, type PrayerPeriod } from '@/lib/prayer/prayerPeriod';
 import type { IsoDate } from '@/lib/time/isoDate';
 import { countDonePrayers } from '@/lib/tracker/prayerLogs';
-import { prayerRowStyles } from '@/theme/prayerRowStyles';
 
 import { CompletionRing } from './CompletionRing';
 import { PrayerCheckbox } from './PrayerCheckbox';

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { prayerRowStyles } from '@/components/prayerRowStyles';
 import { TapTarget } from '@/components/TapTarget';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 import type { PrayerOnDate } from '@/lib/prayer/prayerKeys';
-import { prayerRowStyles } from '@/theme/prayerRowStyles';
 import { usePalette } from '@/theme/usePalette';
 
 import { usePrayerLog } from './usePrayerLog';

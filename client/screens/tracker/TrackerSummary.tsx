@@ -23,9 +23,9 @@ interface Props {
 export function TrackerSummary({ period }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocalizer();
-  const { data: logs, isLoaded, fault } = useStore(useRuntime().stores.prayerLogs);
+  const { data: logs, isLoaded, error } = useStore(useRuntime().stores.prayerLogs);
   if (!isLoaded) {
-    return fault === null && <StatusMessage icon="spinner" title={t('tracker.loading')} />;
+    return error === null && <StatusMessage icon="spinner" title={t('tracker.loading')} />;
   }
 
   const statistics = calculateStatistics(logs, period);

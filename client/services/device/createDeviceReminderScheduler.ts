@@ -2,8 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 
+import { isoDateField } from '@/lib/fields';
 import { OBLIGATORY_PRAYERS } from '@/lib/prayer/prayerKeys';
-import { isIsoDate } from '@/lib/time/isoDate';
 import type {
   NotificationLabels,
   NotificationPermission,
@@ -20,7 +20,7 @@ const PRAYED_ACTION_ID = 'prayed';
 
 const prayedTargetSchema = z.object({
   prayer: z.enum(OBLIGATORY_PRAYERS),
-  date: z.string().refine(isIsoDate),
+  date: isoDateField,
 });
 
 // Reads status, because on Android 13+ granted stays true while notifications are switched off.

@@ -1,6 +1,6 @@
 import { fetch } from 'expo/fetch';
 
-import type { MosqueConfig } from '@/lib/config/parseMosqueConfig';
+import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import type { AppServices } from '@/services/AppServices';
 import { createCalendarFeedSource } from '@/services/createCalendarFeedSource';
 
@@ -14,6 +14,7 @@ import { deviceLifecycle } from './deviceLifecycle';
 import { deviceLinkOpener } from './deviceLinkOpener';
 import { deviceLocale } from './deviceLocale';
 import { deviceLocationSource } from './deviceLocationSource';
+import { devicePrinter } from './devicePrinter';
 import { deviceStorage } from './deviceStorage';
 
 export function createDeviceServices(config: MosqueConfig): AppServices {
@@ -30,5 +31,6 @@ export function createDeviceServices(config: MosqueConfig): AppServices {
     postalLookup: createBundledPostalLookup(),
     eventsSource: createCalendarFeedSource(fetch, config),
     calendarExporter: deviceCalendarExporter,
+    printer: devicePrinter,
   };
 }

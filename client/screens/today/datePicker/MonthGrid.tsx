@@ -14,10 +14,9 @@ import {
   isInRange,
   type IsoDate,
 } from '@/lib/time/isoDate';
+import { useCalendarDay } from '@/screens/today/useCalendarDay';
 import { RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-
-import { useCalendarDay } from './useCalendarDay';
 
 interface Props {
   month: DateRange;

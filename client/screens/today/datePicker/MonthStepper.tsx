@@ -5,8 +5,7 @@ import { joinRange } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
 import { type DateRange, getMonthRange, isInRange, type IsoDate } from '@/lib/time/isoDate';
-
-import { DateStepper, type StepperControl } from './DateStepper';
+import { DateStepper, type StepperControl } from '@/screens/today/DateStepper';
 
 export interface MonthSelectionProps {
   month: DateRange;

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { CLOCK_TIME_PATTERN } from '@/lib/time/clockTime';
+import { isIsoDate, type IsoDate } from '@/lib/time/isoDate';
 
 /** Wraps schema so that each of its failures is reported as "must be <requirement>". */
 export function createField<Value>(
@@ -19,6 +20,11 @@ export const textField = createField(z.string().regex(/\S/), 'a non-empty string
 export const clockTimeField = createField(
   z.string().regex(CLOCK_TIME_PATTERN),
   'a 24-hour time as "HH:mm"',
+);
+
+export const isoDateField = z.custom<IsoDate>(
+  (value) => typeof value === 'string' && isIsoDate(value),
+  'must be a date as "YYYY-MM-DD"',
 );
 
 export const httpsUrlField = createField(

@@ -7,13 +7,13 @@ import { TapTarget } from '@/components/TapTarget';
 import { useRuntime } from '@/hooks/useRuntime';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { type DayTimes, isOutsideTimetable } from '@/lib/prayer/getDayTimes';
+import type { DayTimes } from '@/lib/prayer/DayTimes';
+import { isOutsideTimetable } from '@/lib/prayer/getDayTimes';
 import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 import { getWeekdayIndex, isFridayDate, type IsoDate } from '@/lib/time/isoDate';
+import { useCalendarDay } from '@/screens/today/useCalendarDay';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-
-import { useCalendarDay } from './useCalendarDay';
 
 export function MonthTableHeader(): ReactNode {
   const palette = usePalette();

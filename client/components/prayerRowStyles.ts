@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from './metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 
 /** The shape that the rows of Today and of the tracker share. */
 export const prayerRowStyles = StyleSheet.create({

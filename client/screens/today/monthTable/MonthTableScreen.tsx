@@ -10,10 +10,10 @@ import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { getBrowsableRange } from '@/lib/time/getBrowsableRange';
 import { getMonthRange, type IsoDate } from '@/lib/time/isoDate';
+import { MonthAndYearChoice } from '@/screens/today/datePicker/MonthAndYearChoice';
+import { MonthStepper } from '@/screens/today/datePicker/MonthStepper';
 import { SPACING } from '@/theme/metrics';
 
-import { MonthAndYearChoice } from './MonthAndYearChoice';
-import { MonthStepper } from './MonthStepper';
 import { MonthTable } from './MonthTable';
 
 export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>): ReactNode {

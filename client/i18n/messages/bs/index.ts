@@ -1,0 +1,25 @@
+import about from './about.json';
+import common from './common.json';
+import events from './events.json';
+import month from './month.json';
+import more from './more.json';
+import qibla from './qibla.json';
+import reminders from './reminders.json';
+import search from './search.json';
+import storage from './storage.json';
+import today from './today.json';
+import tracker from './tracker.json';
+
+export const bs = {
+  ...about,
+  ...common,
+  ...events,
+  ...month,
+  ...more,
+  ...qibla,
+  ...reminders,
+  ...search,
+  ...storage,
+  ...today,
+  ...tracker,
+};
