@@ -6,7 +6,7 @@ test('a render error shows a localised recovery screen, and even an unsaved tick
   const services = await renderApp({ preferences: { language: 'de' } });
   services.storage.failsWrites = true;
   await pressControl('tab', 'Gebete');
-  await pressControl('checkbox', 'Fajr');
+  await pressControl('checkbox', 'Fadschr');
   await pressControl('tab', 'Heute');
 
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -22,5 +22,5 @@ test('a render error shows a localised recovery screen, and even an unsaved tick
   await pressControl('button', 'Erneut versuchen');
   await pressControl('tab', 'Gebete');
 
-  expect(screen.getByRole('checkbox', { name: 'Fajr' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Fadschr' })).toBeChecked();
 });

@@ -6,7 +6,7 @@ test("timetable:print prints a day's times, Hijri date, holiday, source and iqam
   const { stdout } = runStaffCommand('printTimetable', directory, '--year', '2027');
 
   expect(stdout).toContain(
-    '\n2027-02-08,05:40,07:37,12:22,14:38,17:05,18:55,1448-09-01,ramadanStart,calculated,,,,,19:30\n',
+    '\n2027-02-08,05:40,07:37,12:22,14:38,17:05,18:55,1448-09-01,ramadanStart,calculated,,,,,19:30,\n',
   );
 });
 

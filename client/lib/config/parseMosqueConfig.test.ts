@@ -34,7 +34,7 @@ test.each([
   ],
   [
     { additionalJumaTimes: [{ time: '2pm' }] },
-    'additionalJumaTimes.0.time must be a 24-hour time as "HH:mm", received "2pm"',
+    'additionalJumaTimes.0 must be the minutes after the start (0 to 180), a 24-hour time',
   ],
   [
     { hijriMonthStarts: { Ramadan: '2027-02-08' } },
@@ -53,7 +53,7 @@ test.each([
 });
 
 test('parseMosqueConfig refuses a timetable of an unknown version', () => {
-  expect(() => parseMosqueConfig(BERLIN_MOSQUE_JSON, { version: 2, days: {} })).toThrow(
-    'timetable.json: version must be 1, received 2',
+  expect(() => parseMosqueConfig(BERLIN_MOSQUE_JSON, { version: 3, days: {} })).toThrow(
+    'timetable.json: version must be from 1 to 2, received 3',
   );
 });

@@ -114,7 +114,7 @@ test('the Juma reminder follows the chosen sitting and lead time', async () => {
   const { reminderScheduler } = await renderMoreTab({ additionalJumaTimes: [{ time: '14:30' }] });
   await pressControl('switch', 'Juma reminder');
 
-  await pressControl('button', /^Which Juma/);
+  await pressControl('button', /^Juma sitting/);
   await pressControl('radio', '14:30');
   await pressControl('button', /^Juma reminder time/);
   await pressControl('radio', '30 min before');

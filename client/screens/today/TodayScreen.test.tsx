@@ -72,7 +72,7 @@ test('an Isha after midnight is marked +1', async () => {
 test("after midnight the countdown targets yesterday's Isha", async () => {
   await renderApp({ now: '2027-05-21T00:10:00+02:00' });
 
-  expect(screen.getByText('This night 00:28')).toBeVisible();
+  expect(screen.getByText('Tonight 00:28')).toBeVisible();
   expect(screen.getByRole('timer')).toHaveTextContent(/^00:18:00/);
 });
 
