@@ -22,7 +22,7 @@ export interface LocationController {
   refreshExpiredLocation: () => Promise<void>;
   startSearch: () => void;
   cancelSearch: () => void;
-  selectPlace: (place: Place) => void;
+  selectPlace: (place: Place, label?: string) => void;
 }
 
 // Android's permission prompt itself causes a foreground event, so an immediate retry would loop.
@@ -84,6 +84,6 @@ export function createLocationController({
     requestGpsLocation: () => locateDevice('searching'),
     startSearch: () => status.setState({ activity: 'searching' }),
     cancelSearch: () => status.setState({ activity: 'idle' }),
-    selectPlace: (place) => saveLocation('postal', place, formatPlace(place)),
+    selectPlace: (place, label = formatPlace(place)) => saveLocation('postal', place, label),
   };
 }
