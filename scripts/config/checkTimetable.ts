@@ -4,7 +4,7 @@ import { InputError } from '@/lib/InputError';
 import { findTimetableDay } from '@/lib/prayer/timetable';
 import { countDaysBetween, type IsoDate } from '@/lib/time/isoDate';
 
-import { findSolarFault } from '../timetable/findSolarFault';
+import { findSolarViolation } from '../timetable/findSolarViolation';
 import { formatCoverage } from '../timetable/timetableReports';
 
 const EXPIRY_WARNING_DAYS = 60;
@@ -13,10 +13,10 @@ const EXPIRY_WARNING_DAYS = 60;
 export function checkTimetable(config: MosqueConfig): void {
   for (const date of Object.keys(config.timetable)) {
     const day = findTimetableDay(config.timetable, date);
-    const fault = day && findSolarFault(config, date, day);
-    if (fault) {
+    const violation = day && findSolarViolation(config, date, day);
+    if (violation) {
       throw new InputError(
-        `${TIMETABLE_FILE_NAME}: ${date}.${fault.prayer} "${day[fault.prayer]}" ${fault.problem}.`,
+        `${TIMETABLE_FILE_NAME}: ${date}.${violation.prayer} "${day[violation.prayer]}" ${violation.problem}.`,
       );
     }
   }

@@ -9,7 +9,7 @@ import { type ClockTime, formatClockTime } from '@/lib/time/clockTime';
 import { type DateParts, formatIsoDate, type IsoDate, isValidDate } from '@/lib/time/isoDate';
 import { getDstOffsetMinutes } from '@/lib/time/timezone';
 
-import { findSolarFault } from './findSolarFault';
+import { findSolarViolation } from './findSolarViolation';
 import { findNamedMonth, listNumbers, parseDateText } from './parseDateText';
 import { isBlankCell, type TableCell, type TableRow } from './parseTableFile';
 import { parseTimeText } from './parseTimeText';
@@ -90,10 +90,11 @@ export function parseRowTimes(
   }
 
   const times = createRecord(PRAYER_KEYS, (prayer) => parseCell(row.starts[prayer], prayer));
-  const fault = findSolarFault(location, date, times);
-  if (fault) {
-    const shiftNote = shiftMinutes === 0 ? '' : `is ${times[fault.prayer]} in summer time, but `;
-    throw createCellError(row, date, row.starts[fault.prayer], shiftNote + fault.problem);
+  const violation = findSolarViolation(location, date, times);
+  if (violation) {
+    const shiftNote =
+      shiftMinutes === 0 ? '' : `is ${times[violation.prayer]} in summer time, but `;
+    throw createCellError(row, date, row.starts[violation.prayer], shiftNote + violation.problem);
   }
 
   if (!Object.values(row.iqamas).some(Boolean)) return times;

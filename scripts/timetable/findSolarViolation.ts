@@ -11,7 +11,7 @@ import { formatZonedClockTime } from '@/lib/time/timezone';
 type ClockTimes = Record<PrayerKey, ClockTime>;
 type TimeRanges = Record<PrayerKey, { earliest: Date; latest: Date }>;
 
-export interface SolarFault {
+export interface SolarViolation {
   prayer: PrayerKey;
   /** Continues a sentence whose subject is the prayer's value. */
   problem: string;
@@ -58,17 +58,17 @@ function calculateTimeRanges(location: ZonedCoordinates, date: IsoDate): TimeRan
 
 function findLikelyCause(
   times: ClockTimes,
-  listFaults: (times: ClockTimes) => SolarFault[],
+  listViolations: (times: ClockTimes) => SolarViolation[],
 ): string {
   const isValidAfterShift = (minutes: number): boolean =>
-    listFaults(
+    listViolations(
       createRecord(PRAYER_KEYS, (prayer) =>
         formatClockTime(parseClockTime(times[prayer]) + minutes),
       ),
     ).length === 0;
   const sortedTimes = PRAYER_KEYS.map((prayer) => times[prayer]).sort();
   const isValidAfterSort =
-    listFaults(
+    listViolations(
       createRecord(PRAYER_KEYS, (prayer) => sortedTimes[PRAYER_KEYS.indexOf(prayer)] ?? ''),
     ).length === 0;
 
@@ -77,20 +77,20 @@ function findLikelyCause(
     return 'the row is one hour late, so summer time is applied twice or on the wrong dates';
   }
   if (isValidAfterSort) return 'two columns are swapped';
-  if (listFaults(times).length === 1) return 'a typing error, or a table for another city';
+  if (listViolations(times).length === 1) return 'a typing error, or a table for another city';
   return 'the table is for another city, or its dates are not day-first';
 }
 
 /** Returns the first time that the sun at location rules out, with the likely cause. */
-export function findSolarFault(
+export function findSolarViolation(
   location: ZonedCoordinates,
   date: IsoDate,
   times: ClockTimes,
-): SolarFault | null {
+): SolarViolation | null {
   const { timezone } = location;
   const ranges = calculateTimeRanges(location, date);
 
-  function listFaults(clockTimes: ClockTimes): SolarFault[] {
+  function listViolations(clockTimes: ClockTimes): SolarViolation[] {
     const instants = createRecord(PRAYER_KEYS, (prayer) =>
       createPrayerInstant(date, prayer, clockTimes[prayer], timezone),
     );
@@ -108,8 +108,11 @@ export function findSolarFault(
     });
   }
 
-  const [fault] = listFaults(times);
-  return fault
-    ? { ...fault, problem: `${fault.problem}. Likely cause: ${findLikelyCause(times, listFaults)}` }
+  const [violation] = listViolations(times);
+  return violation
+    ? {
+        ...violation,
+        problem: `${violation.problem}. Likely cause: ${findLikelyCause(times, listViolations)}`,
+      }
     : null;
 }
