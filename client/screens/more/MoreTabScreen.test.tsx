@@ -1,63 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestConfig } from '@test/createTestConfig';
 import { pressControl, renderApp, restartApp } from '@test/renderApp';
-
-async function renderMoreTab(configOverrides = {}) {
-  const services = await renderApp({ config: createTestConfig(configOverrides) });
-  await pressControl('tab', 'More');
-  return services;
-}
-
-test.each([
-  ['Donate', 'https://example.org/donate'],
-  ['Become a member', 'https://example.org/join'],
-])('%s opens %s', async (name, expectedUrl) => {
-  const { linkOpener } = await renderMoreTab();
-
-  await pressControl('button', name);
-
-  expect(linkOpener.openedLinks).toEqual([{ kind: 'webPage', value: expectedUrl }]);
-});
-
-test('a link that no app opens can be copied', async () => {
-  const { linkOpener } = await renderMoreTab();
-  linkOpener.canOpenLinks = false;
-
-  await pressControl('button', 'Donate');
-  await pressControl('button', 'Copy');
-
-  expect(screen.getByText('Could not open')).toBeVisible();
-  expect(linkOpener.clipboardText).toBe('https://example.org/donate');
-});
-
-test.each([
-  [undefined, 0],
-  ['https://example.org/chat', 1],
-])('contactMessagingUrl %s gives %i messaging rows', async (contactMessagingUrl, expectedCount) => {
-  await renderMoreTab({ contactMessagingUrl });
-
-  await pressControl('button', 'Contact');
-
-  expect(screen.queryAllByText('Message')).toHaveLength(expectedCount);
-});
-
-test('the IBAN is copied without spaces', async () => {
-  const { linkOpener } = await renderMoreTab({
-    bankAccount: { holder: 'Test e. V.', iban: 'DE89 3704 0044 0532 0130 00' },
-  });
-
-  await pressControl('button', /^Bank transfer/);
-  await pressControl('button', 'Copy IBAN');
-
-  expect(linkOpener.clipboardText).toBe('DE89370400440532013000');
-});
-
-test('an absent bankAccount hides the bank-transfer row', async () => {
-  await renderMoreTab();
-
-  expect(screen.queryByText('Bank transfer')).toBeNull();
-});
+import { renderMoreTab } from '@test/renderMoreTab';
 
 test('the 12-hour clock survives a restart', async () => {
   const services = await renderMoreTab();
@@ -122,18 +66,4 @@ test('the Juma reminder follows the chosen sitting and lead time', async () => {
   expect(reminderScheduler.listPending()).toMatchObject([
     { title: 'Juma at 14:30', fireAt: new Date('2027-01-08T14:00+01:00') },
   ]);
-});
-
-test.each([
-  'Version 1.2.3',
-  /Method: Muslim World League/,
-  /corrections in minutes: Maghrib \+3/,
-  /no accounts, ads or analytics/,
-  /GeoNames/,
-])('About shows %s', async (expectedText) => {
-  await renderMoreTab({ offsets: { maghrib: 3 } });
-
-  await pressControl('button', /^About Munara/);
-
-  expect(screen.getByText(expectedText)).toBeVisible();
 });
