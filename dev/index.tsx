@@ -3,18 +3,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '@/App';
-import { parseMosqueConfig } from '@/lib/config/parseMosqueConfig';
 import { createAppRuntime } from '@/runtime/createAppRuntime';
 import { loadAppFonts } from '@/theme/loadAppFonts';
 
 import appJson from '../app.json';
 import { createPreviewServices } from './createPreviewServices';
-import mosqueJson from '../config/mosque.json';
-import timetableJson from '../config/timetable.json';
+import { selectPreviewConfig } from './selectPreviewConfig';
 
 const fontLoading = loadAppFonts();
-const config = parseMosqueConfig(mosqueJson, timetableJson);
-const services = createPreviewServices(new URLSearchParams(window.location.search), config);
+const query = new URLSearchParams(window.location.search);
+const config = selectPreviewConfig(query.get('mosque'));
+const services = createPreviewServices(query, config);
 const runtime = createAppRuntime({
   config,
   services,

@@ -5,9 +5,10 @@ import type { Language } from '@/lib/languages';
 
 import appJson from '../../app.json';
 
-/** Opens a fresh install and confirms the language sheet. */
+/** Opens a fresh install for the sample mosque, whatever config/ holds, and confirms the language sheet. */
 export async function openPreview(page: Page, language: Language = 'en', parameters = {}) {
   const query = new URLSearchParams({
+    mosque: 'sample',
     deviceLanguage: language,
     now: '2027-01-07T13:00:00+01:00',
     heading: '90',

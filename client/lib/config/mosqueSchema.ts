@@ -103,6 +103,8 @@ export const mosqueSchema = z
     ),
     contactEmail: createField(z.string().email(), 'an e-mail address'),
     contactMessagingUrl: httpsUrlField.optional(),
+    imprintUrl: httpsUrlField.optional(),
+    privacyUrl: httpsUrlField.optional(),
     bankAccount: bankAccountSchema.optional(),
   })
   .refine(
