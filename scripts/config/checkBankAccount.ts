@@ -1,16 +1,16 @@
 import { electronicFormatIBAN, isValidBIC, isValidIBAN } from 'ibantools';
 
 import type { BankAccount } from '@/lib/config/mosqueSchema';
-import { MOSQUE_FILE_NAME } from '@/lib/config/parseMosqueConfig';
-import { InputError } from '@/lib/InputError';
+
+import { MosqueFileError } from './MosqueFileError';
 
 export function checkBankAccount({ iban, bic }: BankAccount): void {
   if (!isValidIBAN(electronicFormatIBAN(iban) ?? '')) {
-    throw new InputError(
-      `${MOSQUE_FILE_NAME}: bankAccount.iban must be an IBAN with a correct checksum, received "${iban}"`,
+    throw new MosqueFileError(
+      `bankAccount.iban must be an IBAN with a correct checksum, received "${iban}"`,
     );
   }
   if (bic !== undefined && !isValidBIC(bic)) {
-    throw new InputError(`${MOSQUE_FILE_NAME}: bankAccount.bic must be a BIC, received "${bic}"`);
+    throw new MosqueFileError(`bankAccount.bic must be a BIC, received "${bic}"`);
   }
 }

@@ -28,6 +28,6 @@ export function listTimetableNotes(
 ): string[] {
   if (!timetableRange) return ['There is no timetable, so every day is calculated.'];
   const needsRenewal = countDaysBetween(today, timetableRange.last) < EXPIRY_WARNING_DAYS;
-  const warning = `Warning: members see calculated times after ${timetableRange.last}. Import the next table and release an update.`;
+  const warning = `Warning: after ${timetableRange.last} members see the table's times of another year, without its iqama and Juma cells, or calculated times. Import the next table and release an update.`;
   return needsRenewal ? [...formatCoverage(timetable), warning] : formatCoverage(timetable);
 }

@@ -1,14 +1,17 @@
 import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { formatHijriMonth } from '@/lib/hijri/monthStarts';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
-import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 import { addDays, convertFromEpochDay, type IsoDate, listDates } from '@/lib/time/isoDate';
-import { formatZonedClockTime } from '@/lib/time/timezone';
 
 import { checkBankAccount } from './checkBankAccount';
-import { checkIqamaRules, listIqamaWarnings, listJumaWarnings } from './checkCongregationTimes';
+import { checkContactPhone } from './checkContactPhone';
+import { checkIqamaRules, listIqamaWarnings } from './checkIqamaRules';
+import { checkJumaRules, listJumaWarnings } from './checkJumaRules';
+import { checkSolarNoon } from './checkSolarNoon';
 import { checkTimeOrder } from './checkTimeOrder';
 import { checkTimetable, listTimetableNotes } from './checkTimetable';
+import { formatComparisonDays } from './formatComparisonDays';
+import { listLocationNotes } from './listLocationNotes';
 
 const CHECKED_DAY_COUNT = 366;
 
@@ -21,31 +24,35 @@ function listShiftedMonthNotes({ monthStartOverrides, hijriMonthStarts }: Mosque
     );
 }
 
-/** Lets staff notice wrong coordinates, which no rule can detect. */
-function formatTimesForComparison(config: MosqueConfig, date: IsoDate): string {
-  const { times } = getDayTimes(config, date);
-  const labels = PRAYER_KEYS.map(
-    (prayer) => `${prayer} ${formatZonedClockTime(times[prayer], config.timezone)}`,
-  );
-  return `Times on ${date}: ${labels.join(', ')}.`;
-}
-
 /** Checks a year from today. Returns the lines of the report, or throws an InputError. */
-export function createConfigReport(config: MosqueConfig, today: IsoDate): string[] {
+export function createConfigReport(
+  config: MosqueConfig,
+  today: IsoDate,
+  nearestTownName: string | undefined,
+): string[] {
+  const { timezone } = config;
   const range = { first: today, last: addDays(today, CHECKED_DAY_COUNT) };
-  const days = listDates(range).map((date) => getDayTimes(config, date));
+  const dates = listDates(range);
 
+  checkContactPhone(config.contactPhone);
   if (config.bankAccount) checkBankAccount(config.bankAccount);
+  // A wrong position would also fail the later checks, with a misleading message.
+  checkSolarNoon(config, dates);
   checkTimetable(config);
+  const days = dates.map((date) => getDayTimes(config, date));
   checkTimeOrder(config, days);
-  checkIqamaRules(config, days);
+  checkIqamaRules(days, timezone);
+  checkJumaRules(days, timezone);
 
   return [
-    ...listJumaWarnings(config, days),
-    ...listIqamaWarnings(config, days),
+    `Checked the times from ${range.first} to ${range.last}. Compare these days with your sheet.`,
+    "On Fridays members see the Juma times in place of Dhuhr's iqama.",
+    '',
+    ...formatComparisonDays(config, days),
+    ...listLocationNotes(config, nearestTownName),
     ...listTimetableNotes(config, today),
     ...listShiftedMonthNotes(config),
-    formatTimesForComparison(config, today),
-    `The configuration of ${config.name} is valid. Checked the times from ${range.first} to ${range.last}.`,
+    ...listJumaWarnings(days, timezone),
+    ...listIqamaWarnings(days, timezone),
   ];
 }

@@ -4,7 +4,13 @@ import parseJson from 'parse-json';
 
 import { InputError } from '@/lib/InputError';
 
-function getErrorMessage(error: unknown): string {
+import { findDuplicateKey } from './findDuplicateKey';
+
+// An invalid byte is decoded as U+FFFD, and UTF-16 has a zero byte in each ASCII character.
+const ENCODING_ERROR_PATTERN = /[\uFFFD\0]/;
+const MAX_EXCERPT_LENGTH = 120;
+
+export function getErrorMessage(error: unknown): string {
   return (error as Error).message;
 }
 
@@ -21,13 +27,38 @@ export function loadFile(filePath: string, maxBytes: number = Infinity): Buffer 
   }
 }
 
-export function loadJsonFile(filePath: string): unknown {
+function loadUtf8File(filePath: string): string {
   const text = new TextDecoder().decode(loadFile(filePath));
+  for (const [lineIndex, line] of text.split('\n').entries()) {
+    if (!ENCODING_ERROR_PATTERN.test(line)) continue;
+    const excerpt = line.replaceAll('\0', '').trim().slice(0, MAX_EXCERPT_LENGTH);
+    throw new InputError(
+      `${filePath}: line ${lineIndex + 1} is not valid UTF-8: ${excerpt}\nThe file was probably saved with the encoding Windows-1252 (ANSI) or UTF-16. Save it as UTF-8.`,
+    );
+  }
+  return text;
+}
+
+function parseJsonText(filePath: string, text: string): unknown {
   try {
     return parseJson(text);
   } catch (error) {
     throw new InputError(`${filePath}: invalid JSON: ${getErrorMessage(error)}`);
   }
+}
+
+/** Throws an InputError unless the file is JSON in UTF-8 without a duplicate key. */
+export function loadJsonFile(filePath: string): unknown {
+  const text = loadUtf8File(filePath);
+  const json = parseJsonText(filePath, text);
+  const duplicateKey = findDuplicateKey(text);
+  if (duplicateKey) {
+    const values = duplicateKey.values.map((value) => JSON.stringify(value)).join(' and ');
+    throw new InputError(
+      `${filePath}: the key ${duplicateKey.path} occurs more than once, with the values ${values}. It was probably added instead of edited; remove the duplicate.`,
+    );
+  }
+  return json;
 }
 
 /** Replaces the file atomically, so a failed write leaves the previous content. */

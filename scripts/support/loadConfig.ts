@@ -14,14 +14,18 @@ import { isoDateField } from '@/lib/fields';
 import { timetableDaySchema } from '@/lib/prayer/timetable';
 
 import { loadJsonFile } from './files';
+import { checkCopiedFields } from '../config/checkCopiedFields';
 
 const timetableDaysSchema = z.record(isoDateField, timetableDaySchema);
 
 /** Unlike the app, which validates a timetable day when it reads it, this validates every day. */
 export function loadConfig(configDirectory: string): MosqueConfig {
+  const mosqueJson = loadJsonFile(path.join(configDirectory, MOSQUE_FILE_NAME));
+  // This precedes the schema, whose messages name the expected format but not the cause.
+  checkCopiedFields(mosqueJson);
   const timetablePath = path.join(configDirectory, TIMETABLE_FILE_NAME);
   const config = parseMosqueConfig(
-    loadJsonFile(path.join(configDirectory, MOSQUE_FILE_NAME)),
+    mosqueJson,
     existsSync(timetablePath) ? loadJsonFile(timetablePath) : undefined,
   );
   parseConfigFile(TIMETABLE_FILE_NAME, timetableDaysSchema, config.timetable);

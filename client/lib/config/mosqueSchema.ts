@@ -17,13 +17,24 @@ import { isValidTimezone } from '@/lib/time/timezone';
 
 const angleField = createDegreesField(10, 21);
 
+const latitudeField = createField(
+  z.number().min(-90).max(90),
+  'a number of degrees from -90 to 90, not swapped with longitude',
+);
+
+// config:check also validates the number itself, with a library that the app does not bundle.
+const phoneField = createField(
+  z.string().regex(/^[\s(]*\+?[\d\s()./\u2010-\u2015-]{5,}$/),
+  'a phone number such as "+49 30 1234567"',
+);
+
 // Abbreviations such as EST are valid zone names, but they do not follow a city's DST.
 const timezoneField = createField(
   z
     .string()
     .regex(/\/|^UTC$/)
     .refine(isValidTimezone),
-  'an IANA timezone such as "Europe/Berlin"',
+  'an IANA timezone such as "Europe/Berlin", not an offset or an abbreviation',
 );
 
 const offsetField = createField(
@@ -67,7 +78,7 @@ export const mosqueSchema = z
     shortName: textField.optional(),
     city: textField,
     address: textField,
-    latitude: createDegreesField(-90, 90),
+    latitude: latitudeField,
     longitude: createDegreesField(-180, 180),
     timezone: timezoneField,
 
@@ -92,15 +103,12 @@ export const mosqueSchema = z
     additionalJumaTimes: z.array(congregationRuleField).default([]),
 
     calendarId: createField(
-      z.string().regex(/^[^\s/@]+@[^\s/@]+$/),
+      z.string().regex(/^[^\s/@]+@[\w-]+(\.[\w-]+)+$/),
       'a Google Calendar ID such as "abc123@group.calendar.google.com"',
     ),
     donateUrl: httpsUrlField,
     joinUrl: httpsUrlField,
-    contactPhone: createField(
-      z.string().regex(/^\+?[\d(][\d ()/-]{3,}\d$/),
-      'a phone number such as "+49 30 1234567"',
-    ),
+    contactPhone: phoneField,
     contactEmail: createField(z.string().email(), 'an e-mail address'),
     contactMessagingUrl: httpsUrlField.optional(),
     imprintUrl: httpsUrlField.optional(),

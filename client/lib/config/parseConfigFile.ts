@@ -5,7 +5,8 @@ import { InputError } from '@/lib/InputError';
 type FieldPath = (string | number)[];
 
 function formatReceivedValue(json: unknown, path: FieldPath): string {
-  const value = path.reduce((parent, key) => (parent as Record<string, unknown>)[key], json);
+  let value = json;
+  for (const key of path) value = (value as Record<string, unknown>)[key];
   return value === undefined ? 'but it is missing' : `received ${JSON.stringify(value)}`;
 }
 

@@ -1,4 +1,4 @@
-import { createZonedInstant, getDstOffsetMinutes, getZonedDate } from './timezone';
+import { createZonedInstant, getDstOffsetMinutes, getZonedDate, isValidTimezone } from './timezone';
 
 test.each([
   ['a time after the change to DST', '2027-03-28', 4 * 60, '2027-03-28T04:00:00+02:00'],
@@ -20,4 +20,29 @@ test.each([
   ['2027-07-15', 'Asia/Riyadh', 0],
 ])('getDstOffsetMinutes on %s in %s is %i', (date, timezone, expectedMinutes) => {
   expect(getDstOffsetMinutes(date, timezone)).toBe(expectedMinutes);
+});
+
+test.each([
+  'Europe/Berlin',
+  'America/Port-au-Prince',
+  'UTC',
+  'Etc/GMT-1',
+  'Etc/GMT+12',
+  'Etc/GMT-14',
+])('isValidTimezone accepts %s', (timezone) => {
+  expect(isValidTimezone(timezone)).toBe(true);
+});
+
+test.each([
+  'Europe/Munich',
+  'UTC/GMT+01',
+  'UTC/GMT+1',
+  'Etc/GMT+01',
+  'Etc/GMT+13',
+  'Europe/Berlin-0100',
+  '+01:00',
+  'constructor',
+  'toString',
+])('isValidTimezone rejects %s', (timezone) => {
+  expect(isValidTimezone(timezone)).toBe(false);
 });

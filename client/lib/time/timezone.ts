@@ -8,9 +8,16 @@ import { convertFromEpochDay, convertToEpochDay, type IsoDate, parseIsoDate } fr
 // date and time would have in UTC. Adding days to it is independent of DST.
 
 const TIMEZONE_NAME_PATTERN = /^[A-Za-z][\w/+-]*$/;
+const TWO_DIGIT_OFFSET_PATTERN = /[+-]\d\d/;
+// The only names in the timezone database that contain a two-digit offset.
+const TWO_DIGIT_OFFSET_NAME_PATTERN = /^Etc\/GMT(\+1[0-2]|-1[0-4])$/i;
 
+/** Uses the formatter that tzOffset caches, since Hermes is slow to create another. */
 export function isValidTimezone(timezone: string): boolean {
-  return TIMEZONE_NAME_PATTERN.test(timezone) && !Number.isNaN(tzOffset(timezone, new Date(0)));
+  // For an unknown name such as "UTC/GMT+01", tzOffset returns the offset within the name.
+  if (TWO_DIGIT_OFFSET_PATTERN.test(timezone)) return TWO_DIGIT_OFFSET_NAME_PATTERN.test(timezone);
+  // For a name such as "constructor", tzOffset returns a property of Object.prototype.
+  return TIMEZONE_NAME_PATTERN.test(timezone) && Number.isFinite(tzOffset(timezone, new Date(0)));
 }
 
 /** The offset is positive east of Greenwich. */
