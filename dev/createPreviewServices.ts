@@ -2,8 +2,8 @@ import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import type { Coordinates } from '@/lib/coordinates';
 import type { AppServices } from '@/services/AppServices';
 import { createCalendarFeedSource } from '@/services/createCalendarFeedSource';
+import { createClock } from '@/services/createClock';
 import { createBundledPostalLookup } from '@/services/device/createBundledPostalLookup';
-import { createDeviceClock } from '@/services/device/createDeviceClock';
 import { deviceLifecycle } from '@/services/device/deviceLifecycle';
 import { deviceStorage } from '@/services/device/deviceStorage';
 import type { NotificationPermission } from '@/services/ReminderScheduler';
@@ -42,8 +42,15 @@ function parseCoordinates(location: string | null): Coordinates | null {
 
 /** docs/development.md lists the query parameters. */
 export function createPreviewServices(query: URLSearchParams, config: MosqueConfig): AppServices {
-  const clock = createDeviceClock(parseClockOffsetMs(query.get('now')));
+  const clockOffsetMs = parseClockOffsetMs(query.get('now'));
+  const clock = createClock({
+    getNow: () => new Date(Date.now() + clockOffsetMs),
+    getDeviceTimezone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+
   const coordinates = parseCoordinates(query.get('location')) ?? config;
+  const locationSource = new FakeLocationSource({ status: 'denied' });
+  if (query.get('location') !== 'denied') locationSource.setPosition(coordinates, clock.getNow());
 
   const reminderScheduler = new FakeReminderScheduler(clock);
   reminderScheduler.permission = parsePermission(query.get('notifications'));
@@ -56,9 +63,7 @@ export function createPreviewServices(query: URLSearchParams, config: MosqueConf
     haptics: new FakeHapticFeedback(),
     linkOpener: new FakeLinkOpener(showHandoffToast),
     reminderScheduler,
-    locationSource: new FakeLocationSource(
-      query.get('location') === 'denied' ? { status: 'denied' } : { status: 'found', coordinates },
-    ),
+    locationSource,
     compassSensor: createPreviewCompass(query.get('heading'), coordinates, clock),
     postalLookup: createBundledPostalLookup(),
     eventsSource: createCalendarFeedSource(

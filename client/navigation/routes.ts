@@ -10,6 +10,7 @@ export type ScreenRoutes = {
   Tracker: undefined;
   TrackerDay: { date: IsoDate };
   Qibla: undefined;
+  LocalTimes: undefined;
   EventList: undefined;
   EventDetail: { event: CalendarEvent };
   More: undefined;

@@ -6,6 +6,7 @@ import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
 import { EventListScreen } from '@/screens/events/EventListScreen';
 import { AppInfoScreen } from '@/screens/more/AppInfoScreen';
 import { MoreTabScreen } from '@/screens/more/MoreTabScreen';
+import { LocalTimesScreen } from '@/screens/qibla/LocalTimesScreen';
 import { QiblaFinderScreen } from '@/screens/qibla/QiblaFinderScreen';
 import { MonthTableScreen } from '@/screens/today/monthTable/MonthTableScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
@@ -29,6 +30,7 @@ export function TodayTab(): ReactNode {
       <Stack.Screen name="Today" component={TodayScreen} />
       <Stack.Screen name="MonthTable" component={MonthTableScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="LocalTimes" getComponent={() => LocalTimesScreen} />
     </TabStack>
   );
 }
@@ -46,6 +48,7 @@ export function QiblaTab(): ReactNode {
   return (
     <TabStack>
       <Stack.Screen name="Qibla" component={QiblaFinderScreen} />
+      <Stack.Screen name="LocalTimes" getComponent={() => LocalTimesScreen} />
     </TabStack>
   );
 }

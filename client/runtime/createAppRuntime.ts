@@ -62,6 +62,7 @@ export function createAppRuntime({
       reminders.syncReminders(),
       stores.prayerLogs.pruneOldEntries(),
       eventFeed.refreshEvents(),
+      locationController.refreshLastKnownPosition(),
     ]);
   }
 
@@ -69,7 +70,11 @@ export function createAppRuntime({
     // Retries failed reads and writes, also on leaving the foreground.
     await syncAllStores(stores);
     if (!services.lifecycle.isInForeground()) return;
-    await Promise.all([reminders.syncReminders(), eventFeed.refreshStaleEvents()]);
+    await Promise.all([
+      reminders.syncReminders(),
+      eventFeed.refreshStaleEvents(),
+      locationController.refreshLastKnownPosition(),
+    ]);
   }
 
   function handleReminderResponse(response: ReminderResponse): void {

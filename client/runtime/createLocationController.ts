@@ -2,24 +2,37 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Coordinates } from '@/lib/coordinates';
 import { formatPlace, type Place } from '@/lib/places/places';
-import { isLocationReusable, type QiblaLocation } from '@/lib/qibla/qiblaLocation';
 import { HOUR_MS, isWithinMaxAge } from '@/lib/time/durations';
+import type { Position } from '@/lib/travel/position';
+import type { QiblaLocation } from '@/lib/travel/QiblaLocation';
+import {
+  hasLeftSavedLocation,
+  hasValidEnteredPlace,
+  isSavedLocationReusable,
+  type TravelState,
+} from '@/lib/travel/travelState';
 import type { LocationFailure } from '@/services/LocationSource';
 import type { ReadonlyStore } from '@/stores/createPersistedStore';
 
 import type { RuntimeDependencies } from './RuntimeDependencies';
 
 export interface LocationStatus {
-  /** "idle" means that the stored location is in use. */
   activity: 'idle' | 'locating' | 'searching';
-  /** The outcome of the last position request, if it failed. */
+  /** Set by a failed position request, until the next activity. */
   failure: LocationFailure | null;
 }
 
 export interface LocationController {
   status: ReadonlyStore<LocationStatus>;
+  /** The system's cached fix. It is held in memory only. */
+  lastKnownPosition: ReadonlyStore<Position | null>;
+  /** Neither prompts nor starts the GPS, and does nothing in the background. */
+  refreshLastKnownPosition: () => Promise<void>;
+  /** Requests a position unless the saved location is reusable. */
+  refreshSavedLocation: () => Promise<void>;
   requestGpsLocation: () => Promise<void>;
-  refreshExpiredLocation: () => Promise<void>;
+  /** Repeats a request that failed for lack of access, if the phone's settings now allow it. */
+  retryIfAccessGranted: () => Promise<void>;
   startSearch: () => void;
   cancelSearch: () => void;
   selectPlace: (place: Place, label?: string) => void;
@@ -32,9 +45,14 @@ export function createLocationController({
   services,
   stores,
 }: RuntimeDependencies): LocationController {
-  const { clock, locationSource, postalLookup } = services;
+  const { clock, lifecycle, locationSource, postalLookup } = services;
   const status = createStore<LocationStatus>(() => ({ activity: 'idle', failure: null }));
+  const lastKnownPosition = createStore<Position | null>(() => null);
   let failedAt: string | null = null;
+
+  function setActivity(activity: LocationStatus['activity']): void {
+    status.setState({ activity, failure: null });
+  }
 
   function saveLocation(
     source: QiblaLocation['source'],
@@ -42,18 +60,14 @@ export function createLocationController({
     label: string,
   ): void {
     const obtainedAt = clock.getNow().toISOString();
-    void stores.qiblaLocation.updateData(() => ({
-      source,
-      latitude,
-      longitude,
-      label,
-      obtainedAt,
-    }));
-    status.setState({ activity: 'idle' });
+    const deviceTimezone = clock.getDeviceTimezone();
+    const location = { source, latitude, longitude, label, obtainedAt, deviceTimezone };
+    void stores.qiblaLocation.updateData(() => location);
+    setActivity('idle');
   }
 
   async function locateDevice(activityOnFailure: 'idle' | 'searching'): Promise<void> {
-    status.setState({ activity: 'locating', failure: null });
+    setActivity('locating');
     const result = await locationSource.requestPosition();
     const town =
       result.status === 'found' ? await postalLookup.findNearestTown(result.coordinates) : null;
@@ -68,22 +82,42 @@ export function createLocationController({
     }
   }
 
-  async function refreshExpiredLocation(): Promise<void> {
-    await stores.qiblaLocation.syncStorage();
-    const location = stores.qiblaLocation.getState().data;
-    const now = clock.getNow();
-    if (status.getState().activity !== 'idle' || isLocationReusable(location, now)) return;
-    if (failedAt !== null && isWithinMaxAge(failedAt, RETRY_DELAY_MS, now)) return;
-    // A member who entered a place is not asked for it again each day.
-    await locateDevice(location?.source === 'postal' ? 'idle' : 'searching');
+  async function refreshLastKnownPosition(): Promise<void> {
+    if (!lifecycle.isInForeground()) return;
+    lastKnownPosition.setState(await locationSource.findLastKnownPosition());
+  }
+
+  async function refreshSavedLocation(): Promise<void> {
+    await Promise.all([stores.qiblaLocation.syncStorage(), refreshLastKnownPosition()]);
+    const state: TravelState = {
+      savedLocation: stores.qiblaLocation.getState().data,
+      lastKnownPosition: lastKnownPosition.getState(),
+      deviceTimezone: clock.getDeviceTimezone(),
+      now: clock.getNow(),
+    };
+    if (status.getState().activity !== 'idle' || isSavedLocationReusable(state)) return;
+
+    const hasFallback = state.savedLocation !== null && !hasLeftSavedLocation(state);
+    const hasJustFailed = failedAt !== null && isWithinMaxAge(failedAt, RETRY_DELAY_MS, state.now);
+    if (hasFallback && hasJustFailed) return;
+    await locateDevice(hasValidEnteredPlace(state) ? 'idle' : 'searching');
+  }
+
+  async function retryIfAccessGranted(): Promise<void> {
+    if (!(await locationSource.hasAccess())) return;
+    const { failure } = status.getState();
+    if (failure === 'denied' || failure === 'servicesDisabled') await locateDevice('searching');
   }
 
   return {
     status,
-    refreshExpiredLocation,
+    lastKnownPosition,
+    refreshLastKnownPosition,
+    refreshSavedLocation,
+    retryIfAccessGranted,
     requestGpsLocation: () => locateDevice('searching'),
-    startSearch: () => status.setState({ activity: 'searching' }),
-    cancelSearch: () => status.setState({ activity: 'idle' }),
+    startSearch: () => setActivity('searching'),
+    cancelSearch: () => setActivity('idle'),
     selectPlace: (place, label = formatPlace(place)) => saveLocation('postal', place, label),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import type { QiblaLocation } from '@/lib/qibla/qiblaLocation';
+import type { QiblaLocation } from '@/lib/travel/QiblaLocation';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
@@ -11,6 +11,7 @@ const schema = z.object({
   longitude: z.number().min(-180).max(180),
   label: z.string(),
   obtainedAt: z.string().datetime(),
+  deviceTimezone: z.string().nullable(),
 });
 
 export function createQiblaLocationStore(
@@ -18,7 +19,7 @@ export function createQiblaLocationStore(
 ): PersistedStore<QiblaLocation | null> {
   return createPersistedStore(storage, {
     key: 'munara.qiblaLocation',
-    migrations: [],
+    migrations: [(location) => ({ ...location, deviceTimezone: null })],
     schema: schema.nullable(),
     defaultData: null,
   });

@@ -1,8 +1,8 @@
 import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import type { EventCache } from '@/lib/events/calendarEvent';
 import { getDefaultLanguage } from '@/lib/languages';
-import type { QiblaLocation } from '@/lib/qibla/qiblaLocation';
 import type { ReminderSettings } from '@/lib/reminders/reminderSettings';
+import type { QiblaLocation } from '@/lib/travel/QiblaLocation';
 import type { AppServices } from '@/services/AppServices';
 
 import { createEventCacheStore } from './createEventCacheStore';

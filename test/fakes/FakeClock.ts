@@ -3,7 +3,7 @@ import type { Clock } from '@/services/Clock';
 
 import { Emitter } from '../../dev/fakes/Emitter';
 
-/** Stands still until a test calls setNow. */
+/** Its time changes only when a test calls setNow. */
 export class FakeClock implements Clock {
   deviceTimezone = 'Europe/Berlin';
   readonly changes = new Emitter<{ previousMs: number; currentMs: number }>();
@@ -21,6 +21,10 @@ export class FakeClock implements Clock {
 
   getNow() {
     return new Date(this.nowMs);
+  }
+
+  getDeviceTimezone() {
+    return this.deviceTimezone;
   }
 
   getDeviceUtcOffsetMinutes(instant: Date) {

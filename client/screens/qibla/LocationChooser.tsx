@@ -1,26 +1,33 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { TextButton } from '@/components/TextButton';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
-import type { LocationFailure } from '@/services/LocationSource';
 
 import { PlaceSearchForm } from './PlaceSearchForm';
 
 interface Props {
-  failure: LocationFailure | null;
   hasLocation: boolean;
 }
 
 /** The form comes first, so that its field and results stay above the keyboard. */
-export function LocationChooser({ failure, hasLocation }: Props): ReactNode {
+export function LocationChooser({ hasLocation }: Props): ReactNode {
   const { locationController, services } = useRuntime();
   const { t } = useLocalizer();
+  const failure = useStore(locationController.status, (status) => status.failure);
+  const isActive = useIsScreenActive();
   const settingsAction = {
     label: t('common.openSettings'),
     onPress: () => services.linkOpener.openSystemSettings(),
   };
+
+  useEffect(() => {
+    if (isActive) void locationController.retryIfAccessGranted();
+  }, [isActive, locationController]);
+
   return (
     <>
       <PlaceSearchForm onSelect={locationController.selectPlace} />

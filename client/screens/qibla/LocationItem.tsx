@@ -1,40 +1,45 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/IconButton';
 import { ListItem } from '@/components/ListItem';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
-import type { QiblaLocation } from '@/lib/qibla/qiblaLocation';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time/durations';
+import { calculateAgeMs } from '@/lib/travel/position';
+import type { LabelledPosition } from '@/lib/travel/QiblaLocation';
 
 interface Props {
-  location: QiblaLocation;
+  location: LabelledPosition;
   now: Date;
 }
 
-function formatAge(t: TFunction, ageMs: number): string {
+function formatAge(t: TFunction, ageMs: number): string | undefined {
+  if (ageMs === Infinity) return undefined;
   if (ageMs >= DAY_MS) return t('calendar.daysAgo', { count: Math.floor(ageMs / DAY_MS) });
   if (ageMs >= HOUR_MS) return t('calendar.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
   if (ageMs >= MINUTE_MS) return t('calendar.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
   return t('calendar.justNow');
 }
 
-export function LocationItem({ location: { source, label, obtainedAt }, now }: Props): ReactNode {
+export function LocationItem({ location, now }: Props): ReactNode {
+  const { source, label } = location;
   const { locationController } = useRuntime();
   const { t, isolateText } = useLocalizer();
+  const isLocating = useStore(locationController.status, ({ activity }) => activity === 'locating');
   const gpsLabel =
     label === '' ? t('location.gps') : t('location.near', { town: isolateText(label) });
   return (
     <ListItem
       icon="location-outline"
       label={source === 'gps' ? gpsLabel : isolateText(label)}
-      subtitle={formatAge(t, now.getTime() - Date.parse(obtainedAt))}
+      subtitle={isLocating ? t('location.locating') : formatAge(t, calculateAgeMs(location, now))}
     >
       <IconButton
         icon="locate-outline"
         label={t('location.update')}
-        onPress={locationController.requestGpsLocation}
+        onPress={isLocating ? undefined : locationController.requestGpsLocation}
       />
       <IconButton
         icon="search-outline"

@@ -3,12 +3,17 @@ import { useStore } from 'zustand';
 
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
-import { StatusMessage } from '@/components/StatusMessage';
-import { TextButton } from '@/components/TextButton';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useTravelState } from '@/hooks/useTravelState';
 import { useLocalizer } from '@/i18n/localizerContext';
+import {
+  hasLeftSavedLocation,
+  hasValidEnteredPlace,
+  isSavedLocationReusable,
+} from '@/lib/travel/travelState';
 
+import { LocatingMessage } from './LocatingMessage';
 import { LocationChooser } from './LocationChooser';
 import { QiblaResult } from './QiblaResult';
 
@@ -17,42 +22,26 @@ export function QiblaFinderScreen(): ReactNode {
   const { t } = useLocalizer();
   const activity = useStore(locationController.status, (status) => status.activity);
   const isActive = useIsScreenActive();
+  const state = useTravelState();
+  const hasMoved = hasLeftSavedLocation(state);
+  const location = hasMoved ? null : state.savedLocation;
 
+  // hasMoved is a dependency because the timezone can change while the screen is open.
   useEffect(() => {
-    if (isActive) void locationController.refreshExpiredLocation();
-  }, [isActive, locationController]);
+    if (isActive) void locationController.refreshSavedLocation();
+  }, [hasMoved, isActive, locationController]);
+
+  function renderContent(): ReactNode {
+    if (activity === 'searching') return <LocationChooser hasLocation={location !== null} />;
+    const isExpiredFix = !isSavedLocationReusable(state) && !hasValidEnteredPlace(state);
+    if (!location || (activity === 'locating' && isExpiredFix)) return <LocatingMessage />;
+    return <QiblaResult location={location} now={state.now} />;
+  }
 
   return (
     <ScreenFrame title={t('tabs.qibla')}>
       {/* The key resets the scroll position. */}
-      <ScrollContent key={activity}>
-        <QiblaContent />
-      </ScrollContent>
+      <ScrollContent key={String(activity === 'searching')}>{renderContent()}</ScrollContent>
     </ScreenFrame>
-  );
-}
-
-function QiblaContent(): ReactNode {
-  const { locationController, stores } = useRuntime();
-  const { t } = useLocalizer();
-  const { activity, failure } = useStore(locationController.status);
-  const location = useStore(stores.qiblaLocation, ({ data }) => data);
-
-  if (activity === 'searching') {
-    return <LocationChooser failure={failure} hasLocation={location !== null} />;
-  }
-  if (activity === 'idle' && location) return <QiblaResult location={location} />;
-  return (
-    <StatusMessage
-      icon="spinner"
-      title={t('location.locating')}
-      message={t('location.staysOnPhone')}
-    >
-      <TextButton
-        label={t('location.enterManually')}
-        appearance="secondary"
-        onPress={locationController.startSearch}
-      />
-    </StatusMessage>
   );
 }

@@ -1,31 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { LinkItem } from '@/components/LinkItem';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { StatusMessage } from '@/components/StatusMessage';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { findQibla } from '@/lib/qibla/findQibla';
 import { findSunGuide } from '@/lib/qibla/findSunGuide';
-import type { QiblaLocation } from '@/lib/qibla/qiblaLocation';
-import { MINUTE_MS } from '@/lib/time/durations';
+import { isDistant } from '@/lib/travel/position';
+import type { QiblaLocation } from '@/lib/travel/QiblaLocation';
 
 import { CompassPanel } from './CompassPanel';
 import { LocationItem } from './LocationItem';
 
 interface Props {
   location: QiblaLocation;
+  now: Date;
 }
 
-export function QiblaResult({ location }: Props): ReactNode {
+export function QiblaResult({ location, now }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { config } = useRuntime();
   const { t } = useLocalizer();
-  const now = useCurrentTime(MINUTE_MS);
   const qibla = findQibla(location);
   const sunGuide = qibla && findSunGuide(location, qibla.bearingDegrees, now);
   return (
     <>
       {qibla ? (
-        <CompassPanel coordinates={location} qibla={qibla} />
+        // The key discards the hint for the previous location.
+        <CompassPanel key={qibla.bearingDegrees} coordinates={location} qibla={qibla} />
       ) : (
         <StatusMessage
           icon="cube-outline"
@@ -35,6 +40,13 @@ export function QiblaResult({ location }: Props): ReactNode {
       )}
       <ListGroup>
         <LocationItem location={location} now={now} />
+        {isDistant(location, config) && (
+          <LinkItem
+            icon="time-outline"
+            label={t('travel.title')}
+            onPress={() => navigation.navigate('LocalTimes')}
+          />
+        )}
         {sunGuide && (
           <ListItem
             icon="sunny-outline"

@@ -54,13 +54,13 @@ test("a phone in another timezone shows the mosque's date with a caption", async
   await runInBackground(services, () => (services.clock.deviceTimezone = 'America/New_York'));
 
   expect(screen.getByText('Friday, 8 January 2027')).toBeVisible();
-  expect(screen.getByText('Times are local to the mosque in Berlin.')).toBeVisible();
+  expect(screen.getByText('Not local: these times are for Berlin')).toBeVisible();
 });
 
 test("a phone in the mosque's timezone shows no timezone caption", async () => {
   await renderApp();
 
-  expect(screen.queryByText(/Times are local/)).toBeNull();
+  expect(screen.queryByText(/^Not local/)).toBeNull();
 });
 
 test('an Isha after midnight is marked +1', async () => {

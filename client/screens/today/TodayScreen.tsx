@@ -13,6 +13,7 @@ import { useLocalizer } from '@/i18n/localizerContext';
 import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
 
+import { AwayLine } from './AwayLine';
 import { DatePickerSheet } from './datePicker/DatePickerSheet';
 import { DateStepper } from './DateStepper';
 import { DaySwipeArea } from './DaySwipeArea';
@@ -56,6 +57,7 @@ export function TodayScreen({ route }: Props): ReactNode {
       }
     >
       <ScrollContent gap={0}>
+        <AwayLine />
         <DaySwipeArea onPrevious={showPreviousDay} onNext={showNextDay}>
           {date === period.today ? (
             <NextPrayerCard period={period} />

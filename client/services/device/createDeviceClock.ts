@@ -1,26 +1,12 @@
+import { getCalendars } from 'expo-localization';
+
 import type { Clock } from '@/services/Clock';
+import { createClock } from '@/services/createClock';
 
-/** offsetMs is added to the system time. */
-export function createDeviceClock(offsetMs = 0): Clock {
-  function getNow(): Date {
-    return new Date(Date.now() + offsetMs);
-  }
-
-  return {
-    getNow,
-    getDeviceUtcOffsetMinutes: (instant) => -instant.getTimezoneOffset(),
-    subscribeToTicks(intervalMs, listener) {
-      let timeout: ReturnType<typeof setTimeout>;
-      // Each delay is derived from the clock, so ticks do not drift as those of setInterval do.
-      function scheduleTick(): void {
-        timeout = setTimeout(handleTick, intervalMs - (getNow().getTime() % intervalMs));
-      }
-      function handleTick(): void {
-        scheduleTick();
-        listener();
-      }
-      scheduleTick();
-      return () => clearTimeout(timeout);
-    },
-  };
+export function createDeviceClock(): Clock {
+  return createClock({
+    getNow: () => new Date(),
+    // Hermes caches the timezone, so Date.getTimezoneOffset is stale after travel.
+    getDeviceTimezone: () => getCalendars()[0].timeZone ?? 'UTC',
+  });
 }
