@@ -33,6 +33,8 @@ export interface LocationController {
   requestGpsLocation: () => Promise<void>;
   /** Repeats a request that failed for lack of access, if the phone's settings now allow it. */
   retryIfAccessGranted: () => Promise<void>;
+  /** Saves the saved location again, as if the member had just chosen it. */
+  confirmSavedLocation: () => void;
   startSearch: () => void;
   cancelSearch: () => void;
   selectPlace: (place: Place, label?: string) => void;
@@ -109,12 +111,18 @@ export function createLocationController({
     if (failure === 'denied' || failure === 'servicesDisabled') await locateDevice('searching');
   }
 
+  function confirmSavedLocation(): void {
+    const location = stores.qiblaLocation.getState().data;
+    if (location) saveLocation(location.source, location, location.label);
+  }
+
   return {
     status,
     lastKnownPosition,
     refreshLastKnownPosition,
     refreshSavedLocation,
     retryIfAccessGranted,
+    confirmSavedLocation,
     requestGpsLocation: () => locateDevice('searching'),
     startSearch: () => setActivity('searching'),
     cancelSearch: () => setActivity('idle'),

@@ -10,13 +10,15 @@ export interface Guidance {
   hint: 'left' | 'right' | 'aligned' | 'uncertain';
 }
 
+const HIGH_ACCURACY_MAX_ERROR_DEGREES = 15;
+const MEDIUM_ACCURACY_MAX_ERROR_DEGREES = 30;
 // The two thresholds differ, so that a hand's tremor does not repeat the haptic.
 const ALIGNMENT_START_DEGREES = 3;
 const ALIGNMENT_END_DEGREES = 6;
 
 function getAccuracy(errorDegrees: number): CompassAccuracy {
-  if (errorDegrees <= 15) return 'high';
-  return errorDegrees <= 30 ? 'medium' : 'low';
+  if (errorDegrees <= HIGH_ACCURACY_MAX_ERROR_DEGREES) return 'high';
+  return errorDegrees <= MEDIUM_ACCURACY_MAX_ERROR_DEGREES ? 'medium' : 'low';
 }
 
 export function calculateGuidance(

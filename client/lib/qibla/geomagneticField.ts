@@ -12,6 +12,8 @@ export interface GeomagneticField extends FieldStrength {
   declinationDegrees: number;
 }
 
+const NANOTESLA_PER_MICROTESLA = 1000;
+
 /** Uses the World Magnetic Model 2025, which is valid until the end of 2029. */
 export function calculateGeomagneticField(
   { latitude, longitude }: Coordinates,
@@ -20,7 +22,7 @@ export function calculateGeomagneticField(
   const { declination, h, z } = magneticField(latitude, longitude, 0, now);
   return {
     declinationDegrees: declination,
-    horizontalMicrotesla: h / 1000,
-    downwardMicrotesla: z / 1000,
+    horizontalMicrotesla: h / NANOTESLA_PER_MICROTESLA,
+    downwardMicrotesla: z / NANOTESLA_PER_MICROTESLA,
   };
 }

@@ -28,12 +28,15 @@ function calculateFieldErrorDegrees(measured: FieldStrength, expected: FieldStre
   return convertToDegrees(Math.atan2(disturbanceMicrotesla, expected.horizontalMicrotesla));
 }
 
+/** Returns null if sample has no horizontal field. An uncalibrated iPhone reports (0, 0, 0). */
 export function calculateHeadingEstimate(
   previous: HeadingEstimate | null,
   sample: CompassSample,
   field: GeomagneticField,
-): HeadingEstimate {
+): HeadingEstimate | null {
   const measurement = calculateMeasurement(sample);
+  if (measurement.horizontalMicrotesla === 0) return null;
+
   const rawDegrees = measurement.magneticHeadingDegrees + field.declinationDegrees;
   const isOvertilted = sample.up.z < Math.cos(convertToRadians(MAX_TILT_DEGREES));
   const biasDegrees = isOvertilted

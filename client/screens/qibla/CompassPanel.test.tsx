@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { act, Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { pressControl, renderApp, runInBackground } from '@test/renderApp';
 
@@ -11,6 +12,7 @@ const BERLIN_FIELD = {
   horizontalMicrotesla: 18.6,
   downwardMicrotesla: 46.7,
 };
+const ZERO_FIELD = { declinationDegrees: 0, horizontalMicrotesla: 0, downwardMicrotesla: 0 };
 
 async function renderCompass(options = {}) {
   const services = await renderApp(options);
@@ -96,4 +98,69 @@ test('a phone without a magnetometer shows the bearing and the sun instead of th
   expect(screen.getByText('Compass not available')).toBeVisible();
   expect(screen.getByText('137°')).toBeVisible();
   expect(screen.getByText('The Qibla is 43° to the left of the sun')).toBeVisible();
+});
+
+test('without a magnetometer after sunset the bearing has a direction and an instruction', async () => {
+  const { compassSensor } = await renderApp({ now: '2027-01-07T20:00:00+01:00' });
+  compassSensor.isAvailable = false;
+
+  await pressControl('tab', 'Qibla');
+
+  expect(screen.getByText('South-east')).toBeVisible();
+  expect(
+    screen.getByText('Find north on a map, face it, and turn 137° to your right.'),
+  ).toBeVisible();
+});
+
+test('a field of (0, 0, 0) shows the figure-8 hint and no direction', async () => {
+  const services = await renderCompass();
+
+  turnPhone(services, 90, ZERO_FIELD);
+
+  expect(screen.getByText(/^Move the phone in a figure-8/)).toBeVisible();
+  expect(screen.queryByTestId('kaabaMarker')).toBeNull();
+  expect(screen.queryByText(/^Turn/)).toBeNull();
+});
+
+test('a field of (0, 0, 0) is announced once', async () => {
+  const services = await renderCompass();
+
+  turnPhone(services, 90, ZERO_FIELD);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Calibrate the compass'],
+  ]);
+});
+
+test('a loss of calibration removes the Kaaba marker', async () => {
+  const services = await renderCompass();
+  turnPhone(services, 137);
+
+  turnPhone(services, 137, ZERO_FIELD);
+
+  expect(screen.queryByTestId('kaabaMarker')).toBeNull();
+});
+
+test('the guidance resumes after calibration', async () => {
+  const services = await renderCompass();
+  turnPhone(services, 137);
+  turnPhone(services, 137, ZERO_FIELD);
+
+  turnPhone(services, 137);
+
+  expect(screen.getByTestId('kaabaMarker')).toBeVisible();
+  expect(screen.getByText('You are facing the Qibla')).toBeVisible();
+});
+
+test('at a heading of 90° the N is on the left and upright', async () => {
+  const services = await renderCompass();
+
+  turnPhone(services, 90);
+  act(() => jest.advanceTimersByTime(200));
+
+  const { transform } = getAnimatedStyle(screen.getByText('N').parent.parent);
+  const rotations = transform
+    .filter(({ rotate }) => rotate)
+    .map(({ rotate }) => parseFloat(rotate));
+  expect(rotations).toEqual([expect.closeTo(-90, 0), expect.closeTo(90, 0)]);
 });

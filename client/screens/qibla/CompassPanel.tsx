@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge, type BadgeTone } from '@/components/Badge';
 import { useLocalizer } from '@/i18n/localizerContext';
+import { normalizeDegrees } from '@/lib/angles';
 import type { Coordinates } from '@/lib/coordinates';
 import type { CompassAccuracy } from '@/lib/qibla/calculateGuidance';
 import type { Qibla } from '@/lib/qibla/findQibla';
+import { getCompassDirection } from '@/lib/qibla/getCompassDirection';
 import { SPACING } from '@/theme/metrics';
 
 import { HintPill } from './HintPill';
@@ -18,6 +20,9 @@ const ACCURACY_TONES: Record<CompassAccuracy, BadgeTone> = {
   medium: 'gold',
   low: 'danger',
 };
+
+// Shorter distances have one decimal place.
+const MIN_INTEGER_DISTANCE_KM = 10;
 
 interface Props {
   coordinates: Coordinates;
@@ -31,7 +36,10 @@ export function CompassPanel({
   const { t, formatDecimal } = useLocalizer();
   const { headingDegrees, state } = useCompassGuidance(coordinates, bearingDegrees);
   const guidance = typeof state === 'string' ? null : state;
-  const roundedDistanceKm = Number(distanceKm.toFixed(distanceKm < 10 ? 1 : 0));
+  const roundedDistanceKm = Number(
+    distanceKm.toFixed(distanceKm < MIN_INTEGER_DISTANCE_KM ? 1 : 0),
+  );
+  const degrees = normalizeDegrees(Math.round(bearingDegrees));
 
   return (
     <View style={styles.panel}>
@@ -46,11 +54,16 @@ export function CompassPanel({
       )}
       <View accessible>
         <AppText variant="bearing" isCentered>
-          {t('qibla.degrees', { degrees: Math.round(bearingDegrees) % 360 })}
+          {t('qibla.degrees', { degrees })}
         </AppText>
         <AppText variant="caption" color="secondaryText" isCentered style={styles.bearingCaption}>
           {t('qibla.fromNorth')}
         </AppText>
+        {state === 'unavailable' && (
+          <AppText variant="title" color="green" isCentered>
+            {t(`qibla.directions.${getCompassDirection(bearingDegrees)}`)}
+          </AppText>
+        )}
       </View>
       <View style={styles.facts}>
         <AppText>{t('qibla.distance', { distance: formatDecimal(roundedDistanceKm) })}</AppText>
@@ -61,7 +74,12 @@ export function CompassPanel({
           />
         )}
       </View>
-      {guidance?.accuracy === 'low' && (
+      {state === 'unavailable' && (
+        <AppText color="secondaryText" isCentered style={styles.instruction}>
+          {t('qibla.withoutCompass', { degrees })}
+        </AppText>
+      )}
+      {(state === 'uncalibrated' || guidance?.accuracy === 'low') && (
         <AppText color="danger" isCentered>
           {t('qibla.calibrate')}
         </AppText>
@@ -73,6 +91,7 @@ export function CompassPanel({
 const styles = StyleSheet.create({
   panel: { alignItems: 'center' },
   bearingCaption: { marginTop: -SPACING.lg },
+  instruction: { marginTop: SPACING.md },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,6 +14,7 @@ const HINT_ICONS = {
   aligned: 'checkmark-circle',
   uncertain: 'help-circle-outline',
   starting: 'compass-outline',
+  uncalibrated: 'infinite-outline',
   unavailable: 'alert-circle-outline',
 } as const;
 

@@ -5,7 +5,9 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { TextButton } from '@/components/TextButton';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useTravelState } from '@/hooks/useTravelState';
 import { useLocalizer } from '@/i18n/localizerContext';
+import { hasLeftSavedLocation } from '@/lib/travel/travelState';
 
 import { PlaceSearchForm } from './PlaceSearchForm';
 
@@ -16,9 +18,11 @@ interface Props {
 /** The form comes first, so that its field and results stay above the keyboard. */
 export function LocationChooser({ hasLocation }: Props): ReactNode {
   const { locationController, services } = useRuntime();
-  const { t } = useLocalizer();
+  const { t, isolateText } = useLocalizer();
   const failure = useStore(locationController.status, (status) => status.failure);
   const isActive = useIsScreenActive();
+  const state = useTravelState();
+  const hasMoved = hasLeftSavedLocation(state);
   const settingsAction = {
     label: t('common.openSettings'),
     onPress: () => services.linkOpener.openSystemSettings(),
@@ -34,7 +38,7 @@ export function LocationChooser({ hasLocation }: Props): ReactNode {
       {failure && (
         <NoticeBanner
           title={t(`location.failures.${failure}`)}
-          message={t('location.failureMessage')}
+          message={t(hasMoved ? 'location.movedMessage' : 'location.failureMessage')}
           action={failure === 'denied' ? settingsAction : undefined}
         />
       )}
@@ -49,6 +53,14 @@ export function LocationChooser({ hasLocation }: Props): ReactNode {
           label={t('location.keep')}
           appearance="secondary"
           onPress={locationController.cancelSearch}
+        />
+      )}
+      {/* A member may have entered the destination before the timezone changed. */}
+      {!hasLocation && state.savedLocation?.source === 'postal' && (
+        <TextButton
+          label={t('location.keepPlace', { place: isolateText(state.savedLocation.label) })}
+          appearance="secondary"
+          onPress={locationController.confirmSavedLocation}
         />
       )}
     </>

@@ -1,23 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp, runAndSettle, runInBackground } from '@test/renderApp';
+import { pressControl, restartApp, runAndSettle, runInBackground } from '@test/renderApp';
+import { BERLIN, openQiblaTab, selectTown } from '@test/travelSteps';
 
-async function openQiblaTab(positionResult) {
-  const services = await renderApp({ now: '2027-01-07T10:00:00+01:00' });
-  if (positionResult) services.locationSource.result = positionResult;
+/** Enters Sarajevo without the permission, and opens the tab in a new process two days later. */
+async function reopenWithEnteredPlace(positionResult) {
+  const services = await openQiblaTab({ status: 'denied' });
+  await selectTown('Sarajevo');
+  services.locationSource.result = positionResult;
+  await runAndSettle(() => services.clock.setNow('2027-01-09T10:00:00+01:00'));
+  await restartApp(services);
   await pressControl('tab', 'Qibla');
   return services;
-}
-
-async function typeQuery(text: string) {
-  await fireEvent.changeText(screen.getByLabelText('Postal code or town'), text);
-  await runAndSettle();
-}
-
-async function submitQuery(text: string) {
-  await typeQuery(text);
-  await fireEvent(screen.getByLabelText('Postal code or town'), 'submitEditing');
-  await runAndSettle();
 }
 
 test('a GPS fix under 24 hours old is reused and shown with its age', async () => {
@@ -64,7 +58,7 @@ test('a late GPS fix does not replace a place that the member entered', async ()
   let resolvePosition;
   await openQiblaTab(new Promise((resolve) => (resolvePosition = resolve)));
   await pressControl('button', 'Enter a place instead');
-  await submitQuery('Sarajevo');
+  await selectTown('Sarajevo');
 
   await runAndSettle(() =>
     resolvePosition({ status: 'found', coordinates: { latitude: 0, longitude: 0 } }),
@@ -83,4 +77,76 @@ test('the update button replaces a GPS fix that is still reusable', async () => 
   await pressControl('button', 'Use my current location');
 
   expect(screen.getByText('58°')).toBeVisible();
+});
+
+test.each(['denied', 'servicesDisabled'])(
+  'after the failure "%s", enabling location in the settings shows the bearing',
+  async (status) => {
+    const services = await openQiblaTab({ status });
+
+    await runInBackground(services, () =>
+      services.locationSource.setPosition(BERLIN, services.clock.getNow()),
+    );
+
+    expect(screen.getByText('137°')).toBeVisible();
+  },
+);
+
+test('the foreground event after a timeout does not interrupt the search', async () => {
+  const services = await openQiblaTab({ status: 'timeout' });
+
+  await runInBackground(services, () => undefined);
+
+  expect(services.locationSource.requestCount).toBe(1);
+});
+
+test('a search opened after a grant in the settings shows no earlier denial', async () => {
+  const services = await reopenWithEnteredPlace({ status: 'denied' });
+  await runInBackground(services, () => (services.locationSource.isAccessGranted = true));
+
+  await pressControl('button', 'Change location');
+
+  expect(screen.getByLabelText('Postal code or town')).toBeVisible();
+  expect(screen.queryByText('Location access is off')).toBeNull();
+});
+
+test('an old entered place keeps its dial while a position is requested', async () => {
+  await reopenWithEnteredPlace(new Promise(() => undefined));
+
+  expect(screen.getByText('Finding your location…')).toBeVisible();
+  expect(screen.getByLabelText('Qibla compass')).toBeVisible();
+});
+
+test('an old entered place is kept after a failed position request', async () => {
+  await reopenWithEnteredPlace({ status: 'timeout' });
+
+  expect(screen.getByText('135°')).toBeVisible();
+});
+
+test('a failed request for an old entered place is not repeated on foreground', async () => {
+  const services = await reopenWithEnteredPlace({ status: 'denied' });
+  services.locationSource.requestCount = 0;
+
+  await runInBackground(services, () => undefined);
+
+  expect(services.locationSource.requestCount).toBe(0);
+});
+
+test('an expired GPS fix is hidden while a position is requested', async () => {
+  const services = await openQiblaTab();
+  services.locationSource.result = new Promise(() => undefined);
+
+  await runInBackground(services, () => services.clock.setNow('2027-01-09T10:00:00+01:00'));
+
+  expect(screen.queryByText('137°')).toBeNull();
+});
+
+test('an expired GPS fix can be kept after a failed position request', async () => {
+  const services = await openQiblaTab();
+  services.locationSource.result = { status: 'timeout' };
+  await runInBackground(services, () => services.clock.setNow('2027-01-09T10:00:00+01:00'));
+
+  await pressControl('button', 'Keep the last location');
+
+  expect(screen.getByText('137°')).toBeVisible();
 });

@@ -11,14 +11,14 @@ import type { CompassSample } from '@/lib/qibla/compassSample';
 import { calculateGeomagneticField } from '@/lib/qibla/geomagneticField';
 import { calculateHeadingEstimate, type HeadingEstimate } from '@/lib/qibla/headingEstimate';
 
-export type CompassState = Guidance | 'starting' | 'unavailable';
+export type CompassState = Guidance | 'starting' | 'uncalibrated' | 'unavailable';
 
 interface Compass {
   headingDegrees: SharedValue<number>;
   state: CompassState;
 }
 
-// Bridges the time between two samples.
+// Interpolates between two samples.
 const DIAL_TIMING = { duration: 80, easing: Easing.linear };
 
 /** A sample moves headingDegrees; it causes a render only if the hint or the accuracy changes. */
@@ -29,7 +29,7 @@ export function useCompassGuidance(coordinates: Coordinates, bearingDegrees: num
   const headingDegrees = useSharedValue(0);
   const [state, setState] = useState<CompassState>('starting');
 
-  const announceHint = useEffectEvent((hint: Guidance['hint']) => {
+  const announceHint = useEffectEvent((hint: Guidance['hint'] | 'uncalibrated') => {
     if (hint === 'aligned') haptics.playLightImpact();
     AccessibilityInfo.announceForAccessibility(t(`qibla.hints.${hint}`));
   });
@@ -39,9 +39,16 @@ export function useCompassGuidance(coordinates: Coordinates, bearingDegrees: num
     const field = calculateGeomagneticField(coordinates, clock.getNow());
     let previousEstimate: HeadingEstimate | null = null;
     let previousGuidance: Guidance | null = null;
+    let isCalibrated = true;
 
-    function handleSample(sample: CompassSample): void {
-      const estimate = calculateHeadingEstimate(previousEstimate, sample, field);
+    function resetGuidance(): void {
+      announceHint('uncalibrated');
+      setState('uncalibrated');
+      previousEstimate = null;
+      previousGuidance = null;
+    }
+
+    function updateGuidance(estimate: HeadingEstimate): void {
       const guidance = calculateGuidance(previousGuidance, estimate, bearingDegrees);
       const hasNewHint = guidance.hint !== previousGuidance?.hint;
 
@@ -55,6 +62,13 @@ export function useCompassGuidance(coordinates: Coordinates, bearingDegrees: num
       if (hasNewHint || guidance.accuracy !== previousGuidance?.accuracy) setState(guidance);
       previousEstimate = estimate;
       previousGuidance = guidance;
+    }
+
+    function handleSample(sample: CompassSample): void {
+      const estimate = calculateHeadingEstimate(previousEstimate, sample, field);
+      if (estimate) updateGuidance(estimate);
+      else if (isCalibrated) resetGuidance();
+      isCalibrated = estimate !== null;
     }
 
     return compassSensor.subscribeToSamples(handleSample, () => setState('unavailable'));
