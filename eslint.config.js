@@ -9,12 +9,23 @@ const ALLOWED_IMPORTS = {
   lib: [],
   theme: [],
   i18n: ['lib'],
+  print: ['i18n', 'theme/palettes.ts', 'lib'],
   components: ['theme', 'i18n'],
   services: ['lib'],
   stores: ['services', 'lib'],
   runtime: ['stores', 'services', 'i18n', 'lib'],
   hooks: ['components/Notice.ts', 'runtime', 'stores', 'services', 'i18n', 'theme', 'lib'],
-  screens: ['hooks', 'components', 'runtime', 'stores', 'services', 'i18n', 'theme', 'lib'],
+  screens: [
+    'hooks',
+    'components',
+    'print',
+    'runtime',
+    'stores',
+    'services',
+    'i18n',
+    'theme',
+    'lib',
+  ],
 };
 
 const DEVICE_PACKAGES = [

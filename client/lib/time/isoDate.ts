@@ -1,3 +1,5 @@
+import { CalendarDate, endOfMonth } from '@internationalized/date';
+
 import { createRange } from '@/lib/collections';
 import { padNumber } from '@/lib/text';
 
@@ -35,12 +37,10 @@ export function parseIsoDate(date: IsoDate): DateParts {
   };
 }
 
-function countDaysInMonth(year: number, month: number): number {
-  return (Date.UTC(year, month, 1) - Date.UTC(year, month - 1, 1)) / DAY_MS;
-}
-
 export function isValidDate({ year, month, day }: DateParts): boolean {
-  return month >= 1 && month <= 12 && day >= 1 && day <= countDaysInMonth(year, month);
+  // CalendarDate clamps a month or a day that is out of range.
+  const clampedDate = new CalendarDate(year, month, day);
+  return clampedDate.month === month && clampedDate.day === day;
 }
 
 export function isIsoDate(text: string): boolean {
@@ -86,10 +86,8 @@ export function getNextFriday(date: IsoDate): IsoDate {
 /** Returns the month that is monthOffset months after the month of date. */
 export function getMonthRange(date: IsoDate, monthOffset = 0): DateRange {
   const { year, month } = parseIsoDate(date);
-  return {
-    first: convertFromEpochDay(Date.UTC(year, month - 1 + monthOffset, 1) / DAY_MS),
-    last: convertFromEpochDay(Date.UTC(year, month + monthOffset, 0) / DAY_MS),
-  };
+  const firstDay = new CalendarDate(year, month, 1).add({ months: monthOffset });
+  return { first: formatIsoDate(firstDay), last: formatIsoDate(endOfMonth(firstDay)) };
 }
 
 export function getYearRange(firstYear: number, lastYear: number = firstYear): DateRange {
@@ -98,6 +96,12 @@ export function getYearRange(firstYear: number, lastYear: number = firstYear): D
 
 export function isInRange(date: IsoDate, range: DateRange): boolean {
   return date >= range.first && date <= range.last;
+}
+
+/** Returns the date within the range that is nearest to date. */
+export function clampDate(date: IsoDate, { first, last }: DateRange): IsoDate {
+  if (date < first) return first;
+  return date > last ? last : date;
 }
 
 export function listDates({ first, last }: DateRange): IsoDate[] {

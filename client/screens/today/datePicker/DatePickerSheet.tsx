@@ -1,14 +1,16 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { getBrowsableRange } from '@/lib/time/getBrowsableRange';
-import { getMonthRange, type IsoDate } from '@/lib/time/isoDate';
+import type { IsoDate } from '@/lib/time/isoDate';
+import { SPACING } from '@/theme/metrics';
 
 import { HolidayShortcuts } from './HolidayShortcuts';
 import { MonthAndYearChoice } from './MonthAndYearChoice';
 import { MonthGrid } from './MonthGrid';
 import { MonthStepper } from './MonthStepper';
+import { useMonthSelection } from './useMonthSelection';
 
 interface Props {
   selectedDate: IsoDate;
@@ -19,10 +21,11 @@ interface Props {
 
 export function DatePickerSheet({ selectedDate, today, onSelect, onClose }: Props): ReactNode {
   const { t } = useLocalizer();
-  const [month, setMonth] = useState(() => getMonthRange(selectedDate));
+  const windowHeight = useWindowDimensions().height;
+  const selection = useMonthSelection('gregorian', selectedDate, today);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
-  const browsableRange = getBrowsableRange(today);
-  const monthSelection = { month, browsableRange, onChange: setMonth };
+  // The month list takes the height of the dates that it replaces, so the sheet does not move.
+  const [datesHeight, setDatesHeight] = useState(0);
 
   function selectDate(date: IsoDate): void {
     onSelect(date);
@@ -31,23 +34,35 @@ export function DatePickerSheet({ selectedDate, today, onSelect, onClose }: Prop
 
   return (
     <BottomSheet title={t('today.chooseDate')} onClose={onClose}>
-      <MonthStepper {...monthSelection} onPressTitle={() => setIsChoosingMonth(!isChoosingMonth)} />
+      <MonthStepper
+        selection={selection}
+        onPressTitle={() => setIsChoosingMonth(!isChoosingMonth)}
+      />
       {isChoosingMonth ? (
-        <MonthAndYearChoice {...monthSelection} onDone={() => setIsChoosingMonth(false)} />
+        <View style={[styles.content, { minHeight: Math.min(datesHeight, windowHeight) }]}>
+          <MonthAndYearChoice selection={selection} onDone={() => setIsChoosingMonth(false)} />
+        </View>
       ) : (
-        <>
+        <View
+          style={styles.content}
+          onLayout={({ nativeEvent }) => setDatesHeight(nativeEvent.layout.height)}
+        >
           <MonthGrid
-            month={month}
+            month={selection.month}
             selectedDate={selectedDate}
             today={today}
             onSelect={selectDate}
           />
           <HolidayShortcuts
-            range={{ first: today, last: browsableRange.last }}
+            range={{ first: today, last: selection.browsableRange.last }}
             onSelect={selectDate}
           />
-        </>
+        </View>
       )}
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+});

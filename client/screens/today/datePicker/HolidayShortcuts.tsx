@@ -5,8 +5,8 @@ import { GroupTitle } from '@/components/GroupTitle';
 import { LinkItem } from '@/components/LinkItem';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { HOLIDAYS_PER_YEAR, listHolidays } from '@/lib/hijri/holidays';
-import type { DateRange, IsoDate } from '@/lib/time/isoDate';
+import { type HolidayKey, HOLIDAYS_PER_YEAR, listHolidays } from '@/lib/hijri/holidays';
+import { addDays, type DateRange, type IsoDate } from '@/lib/time/isoDate';
 
 interface Props {
   range: DateRange;
@@ -16,6 +16,14 @@ interface Props {
 export function HolidayShortcuts({ range, onSelect }: Props): ReactNode {
   const { t, formatDate } = useLocalizer();
   const holidays = listHolidays(useHijriCalendar(), range).slice(0, HOLIDAYS_PER_YEAR);
+
+  function formatSubtitle(holiday: HolidayKey, date: IsoDate): string {
+    const dateText = formatDate(date, 'longDate');
+    if (holiday !== 'laylatAlQadr') return dateText;
+    const eveText = formatDate(addDays(date, -1), 'shortDate');
+    return `${dateText}\n${t('month.laylatAlQadr.start', { date: eveText })}`;
+  }
+
   return (
     <View>
       <GroupTitle title={t('month.upcomingHolidays')} />
@@ -24,7 +32,7 @@ export function HolidayShortcuts({ range, onSelect }: Props): ReactNode {
           key={date}
           icon="moon-outline"
           label={t(`holidays.${holiday}.name`)}
-          subtitle={formatDate(date, 'longDate')}
+          subtitle={formatSubtitle(holiday, date)}
           onPress={() => onSelect(date)}
         />
       ))}

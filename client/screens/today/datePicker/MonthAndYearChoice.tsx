@@ -2,47 +2,53 @@ import type { ReactNode } from 'react';
 
 import { ChoicePills } from '@/components/ChoicePills';
 import { useLocalizer } from '@/i18n/localizerContext';
+import { listMonthNames } from '@/i18n/month/listMonthNames';
 import { createRange } from '@/lib/collections';
-import { formatIsoDate, getMonthRange, parseIsoDate } from '@/lib/time/isoDate';
+import { createCalendarMonth, getMonthId } from '@/lib/hijri/calendarMonth';
 
-import type { MonthSelectionProps } from './MonthStepper';
+import type { MonthSelection } from './useMonthSelection';
 
-const MONTH_NUMBERS = createRange(12).map((index) => index + 1);
-
-interface Props extends MonthSelectionProps {
+interface Props {
+  selection: MonthSelection;
   /** Called after a month is chosen; choosing a year leaves the choice open. */
   onDone: () => void;
 }
 
-export function MonthAndYearChoice({ month, browsableRange, onChange, onDone }: Props): ReactNode {
-  const { t, formatDigits } = useLocalizer();
-  const monthNames = t('calendar.months', { returnObjects: true });
-  const selected = parseIsoDate(month.first);
-  const firstYear = parseIsoDate(browsableRange.first).year;
-  const yearCount = parseIsoDate(browsableRange.last).year - firstYear + 1;
+export function MonthAndYearChoice({ selection, onDone }: Props): ReactNode {
+  const { calendar, browsableRange, selectMonth } = selection;
+  const { system, year, month } = selection.month;
+  const localizer = useLocalizer();
+  const monthNames = listMonthNames(localizer, system);
+  const firstYear = getMonthId(calendar, system, browsableRange.first).year;
+  const lastYear = getMonthId(calendar, system, browsableRange.last).year;
 
-  function selectMonth(monthNumber: number): void {
-    onChange(getMonthRange(formatIsoDate({ ...selected, month: monthNumber })));
+  function isBrowsableMonth(monthNumber: number): boolean {
+    const { first, last } = createCalendarMonth(calendar, { system, year, month: monthNumber });
+    return last >= browsableRange.first && first <= browsableRange.last;
+  }
+
+  function selectMonthNumber(monthNumber: number): void {
+    selectMonth({ system, year, month: monthNumber });
     onDone();
   }
 
   return (
     <>
       <ChoicePills
-        label={t('month.year')}
-        values={createRange(yearCount).map((index) => firstYear + index)}
-        selectedValue={selected.year}
-        columnCount={3}
-        formatValue={formatDigits}
-        onSelect={(year) => onChange(getMonthRange(formatIsoDate({ ...selected, year })))}
+        label={localizer.t('month.year')}
+        values={createRange(lastYear - firstYear + 1).map((index) => firstYear + index)}
+        selectedValue={year}
+        columnCount={4}
+        formatValue={localizer.formatDigits}
+        onSelect={(selectedYear) => selectMonth({ system, year: selectedYear, month })}
       />
       <ChoicePills
-        label={t('month.month')}
-        values={MONTH_NUMBERS}
-        selectedValue={selected.month}
-        columnCount={3}
+        label={localizer.t('month.month')}
+        values={monthNames.map((_, index) => index + 1).filter(isBrowsableMonth)}
+        selectedValue={month}
+        columnCount={system === 'hijri' ? 2 : 3}
         formatValue={(monthNumber) => monthNames[monthNumber - 1] ?? ''}
-        onSelect={selectMonth}
+        onSelect={selectMonthNumber}
       />
     </>
   );

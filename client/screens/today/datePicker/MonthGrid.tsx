@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { TapTarget } from '@/components/TapTarget';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useLocalizer } from '@/i18n/localizerContext';
+import { describeCalendarDay } from '@/i18n/month/describeCalendarDay';
 import { createRange } from '@/lib/collections';
+import type { HijriCalendar } from '@/lib/hijri/hijriCalendar';
 import { DAYS_PER_WEEK } from '@/lib/time/durations';
 import {
   addDays,
@@ -14,7 +17,6 @@ import {
   isInRange,
   type IsoDate,
 } from '@/lib/time/isoDate';
-import { useCalendarDay } from '@/screens/today/useCalendarDay';
 import { RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -27,6 +29,7 @@ interface Props {
 
 export function MonthGrid({ month, selectedDate, today, onSelect }: Props): ReactNode {
   const { t } = useLocalizer();
+  const calendar = useHijriCalendar();
   const firstMonday = addDays(month.first, -getWeekdayIndex(month.first));
   const weekCount = Math.floor(countDaysBetween(firstMonday, month.last) / DAYS_PER_WEEK) + 1;
   return (
@@ -52,6 +55,7 @@ export function MonthGrid({ month, selectedDate, today, onSelect }: Props): Reac
               <View key={weekdayIndex} style={styles.column}>
                 {isInRange(date, month) && (
                   <DateCell
+                    calendar={calendar}
                     date={date}
                     isSelected={date === selectedDate}
                     isToday={date === today}
@@ -68,14 +72,19 @@ export function MonthGrid({ month, selectedDate, today, onSelect }: Props): Reac
 }
 
 interface DateCellProps extends Pick<Props, 'onSelect'> {
+  calendar: HijriCalendar;
   date: IsoDate;
   isSelected: boolean;
   isToday: boolean;
 }
 
-function DateCell({ date, isSelected, isToday, onSelect }: DateCellProps): ReactNode {
+function DateCell({ calendar, date, isSelected, isToday, onSelect }: DateCellProps): ReactNode {
   const palette = usePalette();
-  const { gregorianDay, hijriDay, holidayName, accessibilityLabel } = useCalendarDay(date);
+  const { gregorianDay, hijriDay, holidayText, accessibilityLabel } = describeCalendarDay(
+    useLocalizer(),
+    calendar,
+    date,
+  );
   return (
     <TapTarget
       role="radio"
@@ -84,7 +93,7 @@ function DateCell({ date, isSelected, isToday, onSelect }: DateCellProps): React
       onPress={() => onSelect(date)}
       style={[
         styles.cell,
-        holidayName !== null && { backgroundColor: palette.goldTint },
+        holidayText !== null && { backgroundColor: palette.goldTint },
         isToday && { borderColor: palette.highlight },
         isSelected && { backgroundColor: palette.highlight },
       ]}
@@ -95,7 +104,7 @@ function DateCell({ date, isSelected, isToday, onSelect }: DateCellProps): React
       <AppText variant="cellCaption" color={isSelected ? 'onGreen' : 'green'}>
         {hijriDay}
       </AppText>
-      {holidayName !== null && (
+      {holidayText !== null && (
         <View style={[styles.holidayMark, { backgroundColor: palette.gold }]} />
       )}
     </TapTarget>

@@ -1,46 +1,37 @@
 import type { ReactNode } from 'react';
 
-import { useHijriCalendar } from '@/hooks/useHijriCalendar';
-import { joinRange } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
-import { type DateRange, getMonthRange, isInRange, type IsoDate } from '@/lib/time/isoDate';
+import { formatMonthHeading } from '@/i18n/month/formatMonthHeading';
+import { getMonthId } from '@/lib/hijri/calendarMonth';
+import { addDays, isInRange, type IsoDate } from '@/lib/time/isoDate';
 import { DateStepper, type StepperControl } from '@/screens/today/DateStepper';
 
-export interface MonthSelectionProps {
-  month: DateRange;
-  browsableRange: DateRange;
-  onChange: (month: DateRange) => void;
-}
+import type { MonthSelection } from './useMonthSelection';
 
-interface Props extends MonthSelectionProps {
+interface Props {
+  selection: MonthSelection;
   onPressTitle: () => void;
 }
 
-export function MonthStepper({ month, browsableRange, onChange, onPressTitle }: Props): ReactNode {
-  const { t, formatDate, formatHijriDate } = useLocalizer();
-  const calendar = useHijriCalendar();
+export function MonthStepper({ selection, onPressTitle }: Props): ReactNode {
+  const { calendar, month, browsableRange, selectMonth } = selection;
+  const localizer = useLocalizer();
+  const { t } = localizer;
 
-  function createStep(label: string, monthOffset: number): StepperControl {
-    const targetMonth = getMonthRange(month.first, monthOffset);
+  function createStep(label: string, targetDate: IsoDate): StepperControl {
     return {
       label,
-      onPress: isInRange(targetMonth.first, browsableRange)
-        ? () => onChange(targetMonth)
+      onPress: isInRange(targetDate, browsableRange)
+        ? () => selectMonth(getMonthId(calendar, month.system, targetDate))
         : undefined,
     };
   }
 
-  function formatHijriMonthOf(date: IsoDate): string {
-    return formatHijriDate(calculateHijriDate(calendar, date), 'monthAndYear');
-  }
-
   return (
     <DateStepper
-      title={formatDate(month.first, 'monthAndYear')}
-      subtitle={joinRange(formatHijriMonthOf(month.first), formatHijriMonthOf(month.last))}
-      previous={createStep(t('month.previous'), -1)}
-      next={createStep(t('month.next'), 1)}
+      {...formatMonthHeading(localizer, calendar, month)}
+      previous={createStep(t('month.previous'), addDays(month.first, -1))}
+      next={createStep(t('month.next'), addDays(month.last, 1))}
       picker={{ label: t('month.choose'), onPress: onPressTitle }}
     />
   );

@@ -1,61 +1,100 @@
-import { type ComponentRef, type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
+import { type ComponentRef, Fragment, type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Surface } from '@/components/Surface';
+import { TextButton } from '@/components/TextButton';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { getDayTimes, isOutsideTimetable } from '@/lib/prayer/getDayTimes';
-import { type DateRange, type IsoDate, listDates } from '@/lib/time/isoDate';
-import { SPACING } from '@/theme/metrics';
+import { listMonthNotes } from '@/i18n/month/listMonthNotes';
+import { listMonthRows } from '@/i18n/month/listMonthRows';
+import { listStartColumns } from '@/i18n/month/listStartColumns';
+import { RAMADAN } from '@/lib/hijri/ummAlQura';
+import { capitalizeFirstLetter } from '@/lib/text';
+import { clampDate, type IsoDate, parseIsoDate } from '@/lib/time/isoDate';
+import type { MonthSelection } from '@/screens/today/datePicker/useMonthSelection';
+import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
 
-import { MonthTableHeader, MonthTableRow } from './MonthTableRow';
-
-const ROWS_ABOVE_TODAY = 2;
+import { MonthTableHeader } from './MonthTableHeader';
+import { MonthTableRow } from './MonthTableRow';
 
 interface Props {
-  month: DateRange;
+  selection: MonthSelection;
   today: IsoDate;
   onSelect: (date: IsoDate) => void;
+  onPrint: () => void;
 }
 
-export function MonthTable({ month, today, onSelect }: Props): ReactNode {
+export function MonthTable({ selection, today, onSelect, onPrint }: Props): ReactNode {
+  const { calendar, month, browsableRange } = selection;
   const { config } = useRuntime();
-  const { t } = useLocalizer();
+  const palette = usePalette();
+  const localizer = useLocalizer();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const days = listDates(month).map((date) => getDayTimes(config, date));
+  // A Hijri month can extend beyond browsableRange.
+  const first = clampDate(month.first, browsableRange);
+  const last = clampDate(month.last, browsableRange);
+  const rows = listMonthRows(localizer, config, calendar, { first, last });
+  const columns = listStartColumns(localizer, rows);
+
+  /** A Hijri month spans two Gregorian months, so a day number can occur twice. */
+  function needsMonthHeading(date: IsoDate): boolean {
+    return month.system === 'hijri' && (date === first || parseIsoDate(date).day === 1);
+  }
 
   function scrollToRow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({
-      y: Math.max(0, layout.y - ROWS_ABOVE_TODAY * layout.height),
-      animated: false,
-    });
+    const y = Math.max(0, layout.y - MIN_TARGET_SIZE);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
   }
 
   return (
     <Surface style={styles.card}>
-      <MonthTableHeader />
+      <MonthTableHeader
+        columns={columns}
+        isRamadan={rows.every(({ hijriDate }) => hijriDate.month === RAMADAN)}
+      />
       <ScrollView ref={scrollViewRef}>
-        {days.map((dayTimes) => (
-          <MonthTableRow
-            key={dayTimes.date}
-            dayTimes={dayTimes}
-            isToday={dayTimes.date === today}
-            onSelect={onSelect}
-            onLayout={dayTimes.date === today ? scrollToRow : undefined}
-          />
+        {rows.map((row) => (
+          <Fragment key={row.day.date}>
+            {needsMonthHeading(row.day.date) && (
+              <AppText
+                role="heading"
+                variant="cellStrong"
+                style={[styles.monthHeading, { backgroundColor: palette.mutedSurface }]}
+              >
+                {capitalizeFirstLetter(localizer.formatDate(row.day.date, 'monthAndYear'))}
+              </AppText>
+            )}
+            <MonthTableRow
+              row={row}
+              columns={columns}
+              isToday={row.day.date === today}
+              onSelect={onSelect}
+              onLayout={row.day.date === today ? scrollToRow : undefined}
+            />
+          </Fragment>
         ))}
-        {days.some((dayTimes) => isOutsideTimetable(config, dayTimes)) && (
-          <AppText variant="caption" color="secondaryText" style={styles.legend}>
-            {t('month.calculatedLegend')}
-          </AppText>
-        )}
+        <View style={styles.footer}>
+          {listMonthNotes(localizer, rows).map((note) => (
+            <AppText key={note} variant="caption" color="secondaryText">
+              {note}
+            </AppText>
+          ))}
+          <TextButton
+            icon="print-outline"
+            label={localizer.t('month.page.print')}
+            onPress={onPrint}
+          />
+        </View>
       </ScrollView>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: SPACING.xs },
-  legend: { padding: SPACING.sm },
+  // A quarter of the usual gutter, so that seven columns fit 320 points.
+  card: { flex: 1, margin: SPACING.xs, padding: 0, overflow: 'hidden' },
+  monthHeading: { padding: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.md },
 });

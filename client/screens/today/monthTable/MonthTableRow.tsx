@@ -2,118 +2,103 @@ import type { ReactNode } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { TapTarget } from '@/components/TapTarget';
-import { useRuntime } from '@/hooks/useRuntime';
+import type { Localizer } from '@/i18n/createLocalizer';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
-import type { DayTimes } from '@/lib/prayer/DayTimes';
-import { isOutsideTimetable } from '@/lib/prayer/getDayTimes';
-import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
-import { getWeekdayIndex, isFridayDate, type IsoDate } from '@/lib/time/isoDate';
-import { useCalendarDay } from '@/screens/today/useCalendarDay';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import type { StartColumn } from '@/i18n/month/listStartColumns';
+import type { MonthRow, StartCell } from '@/i18n/month/MonthRow';
+import type { IsoDate } from '@/lib/time/isoDate';
+import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
-export function MonthTableHeader(): ReactNode {
-  const palette = usePalette();
-  const { t } = useLocalizer();
-  return (
-    <View aria-hidden style={[styles.cells, styles.header, { borderColor: palette.divider }]}>
-      <View style={styles.dateCell}>
-        <AppText variant="cellCaption" color="secondaryText">
-          {t('month.dayColumn')}
-        </AppText>
-        <AppText variant="cellCaption" color="green">
-          {t('month.hijriColumn')}
-        </AppText>
-      </View>
-      {PRAYER_KEYS.map((prayer) => (
-        <AppText
-          key={prayer}
-          variant="cellCaption"
-          color="secondaryText"
-          isCentered
-          style={styles.timeCell}
-        >
-          {t(prayer === 'sunrise' ? 'month.sunriseColumn' : `prayers.${prayer}`)}
-        </AppText>
-      ))}
-    </View>
-  );
-}
+import { columnStyles } from './columnStyles';
 
 interface Props {
-  dayTimes: DayTimes;
+  row: MonthRow;
+  columns: StartColumn[];
   isToday: boolean;
   onSelect: (date: IsoDate) => void;
   onLayout: ((event: LayoutChangeEvent) => void) | undefined;
 }
 
-export function MonthTableRow({ dayTimes, isToday, onSelect, onLayout }: Props): ReactNode {
-  const { date, times } = dayTimes;
-  const { config } = useRuntime();
+function formatCellLabel({ t }: Localizer, prayerName: string, cell: StartCell): string {
+  const { text, dayOffset, fastingLabel } = cell;
+  const name = fastingLabel ? `${prayerName} (${t(`fasting.${fastingLabel}`)})` : prayerName;
+  if (dayOffset === 0) return `${name} ${text}`;
+  return `${name} ${text} ${t(dayOffset > 0 ? 'today.onNextDay' : 'today.onPreviousDay')}`;
+}
+
+export function MonthTableRow({ row, columns, isToday, onSelect, onLayout }: Props): ReactNode {
+  const { starts, holidayText, jumaTimes, sourceNote } = row;
   const palette = usePalette();
-  const { t, formatCompactTime } = useLocalizer();
-  const { gregorianDay, hijriDay, holidayName, accessibilityLabel } = useCalendarDay(date);
-  const weekday = t('calendar.shortWeekdays', { returnObjects: true })[getWeekdayIndex(date)];
-  const cells = PRAYER_KEYS.map((prayer) => ({ prayer, time: formatCompactTime(times[prayer]) }));
+  const localizer = useLocalizer();
+  const jumaText = jumaTimes && localizer.t('today.congregationAt.juma', { times: jumaTimes });
   const textColor = isToday ? 'onGreen' : 'text';
+  const accentColor = isToday ? 'onGreen' : 'green';
 
   return (
     <TapTarget
       role="button"
       aria-label={joinLabel([
-        accessibilityLabel,
-        ...cells.map(({ prayer, time }) => `${t(`prayers.${prayer}`)} ${time}`),
+        row.accessibilityLabel,
+        ...columns.map(({ prayer, name }) => formatCellLabel(localizer, name, starts[prayer])),
+        jumaText,
+        sourceNote?.text,
       ])}
-      onPress={() => onSelect(date)}
+      onPress={() => onSelect(row.day.date)}
       onLayout={onLayout}
       style={[
         styles.row,
-        isFridayDate(date) && { backgroundColor: palette.greenTint },
-        holidayName !== null && { backgroundColor: palette.goldTint },
+        { borderColor: palette.divider },
+        jumaText !== null && { backgroundColor: palette.greenTint },
+        holidayText !== null && { backgroundColor: palette.goldTint },
         isToday && { backgroundColor: palette.highlight },
       ]}
     >
       <View style={styles.cells}>
-        <View style={styles.dateCell}>
+        <View style={columnStyles.date}>
           <AppText variant="cellStrong" color={textColor}>
-            {gregorianDay}{' '}
+            {row.gregorianDay}{' '}
             <AppText variant="cellCaption" color={textColor}>
-              {weekday}
+              {row.weekday}
             </AppText>
           </AppText>
-          <AppText variant="cellCaption" color={isToday ? 'onGreen' : 'green'}>
-            {isOutsideTimetable(config, dayTimes) ? `${hijriDay} *` : hijriDay}
+          <AppText variant="cellCaption" color={accentColor}>
+            {sourceNote ? `${row.hijriDay} ${sourceNote.mark}` : row.hijriDay}
           </AppText>
         </View>
-        {cells.map(({ prayer, time }) => (
-          <AppText
-            key={prayer}
-            variant={isFridayDate(date) ? 'cellStrong' : 'cell'}
-            color={textColor}
-            isCentered
-            style={styles.timeCell}
-          >
-            {time}
-          </AppText>
-        ))}
+        {columns.map(({ prayer }) => {
+          const { text, dayOffset, fastingLabel } = starts[prayer];
+          return (
+            <AppText
+              key={prayer}
+              variant={fastingLabel ? 'cellStrong' : 'cell'}
+              color={textColor}
+              isCentered
+              style={columnStyles[prayer]}
+            >
+              {dayOffset === 0 ? text : `${text}\n${localizer.formatSignedNumber(dayOffset)}`}
+            </AppText>
+          );
+        })}
       </View>
-      {holidayName !== null && (
-        <View style={styles.holiday}>
-          <Badge tone="gold" label={holidayName} />
-        </View>
+      {jumaText !== null && (
+        <AppText variant="cellStrong" color={accentColor} isCentered style={styles.remark}>
+          {jumaText}
+        </AppText>
+      )}
+      {holidayText !== null && (
+        <AppText variant="cellStrong" color={textColor} isCentered style={styles.remark}>
+          {holidayText}
+        </AppText>
       )}
     </TapTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: SPACING.xs, borderBottomWidth: 1 },
-  row: { justifyContent: 'center', borderRadius: RADIUS.tile },
+  row: { justifyContent: 'center', paddingVertical: 2, borderBottomWidth: 1 },
   cells: { flexDirection: 'row', alignItems: 'center' },
-  dateCell: { flex: 1.25, paddingStart: SPACING.xs },
-  timeCell: { flex: 1 },
-  holiday: { alignItems: 'flex-start', paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  remark: { paddingHorizontal: SPACING.xs, paddingBottom: 2 },
 });

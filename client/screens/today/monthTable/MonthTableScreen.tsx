@@ -3,45 +3,75 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
+import { IconButton } from '@/components/IconButton';
+import { PinnedNotice } from '@/components/PinnedNotice';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { usePrayerPeriod } from '@/hooks/usePrayerPeriod';
 import { useRuntime } from '@/hooks/useRuntime';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { getBrowsableRange } from '@/lib/time/getBrowsableRange';
-import { getMonthRange, type IsoDate } from '@/lib/time/isoDate';
+import { getDefaultCalendarSystem } from '@/lib/hijri/calendarMonth';
+import type { IsoDate } from '@/lib/time/isoDate';
+import { formatMonthPage } from '@/print/formatMonthPage';
 import { MonthAndYearChoice } from '@/screens/today/datePicker/MonthAndYearChoice';
 import { MonthStepper } from '@/screens/today/datePicker/MonthStepper';
+import { useMonthSelection } from '@/screens/today/datePicker/useMonthSelection';
 import { SPACING } from '@/theme/metrics';
 
+import { CalendarSystemSwitch } from './CalendarSystemSwitch';
 import { MonthTable } from './MonthTable';
+import { usePrinter } from './usePrinter';
 
 export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>): ReactNode {
   const navigation = useNavigation();
   const { config } = useRuntime();
-  const { t, isolateText } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, isolateText } = localizer;
   const { today } = usePrayerPeriod();
-  const [month, setMonth] = useState(() => getMonthRange(route.params.date));
+  const calendar = useHijriCalendar();
+  const [system, setSystem] = useState(() => getDefaultCalendarSystem(calendar, route.params.date));
+  const selection = useMonthSelection(system, route.params.date, today);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
-  const monthSelection = { month, browsableRange: getBrowsableRange(today), onChange: setMonth };
+  const { failureNotice, printPage } = usePrinter();
 
   function openDay(date: IsoDate): void {
     navigation.navigate('Today', { date, selectedOn: today }, { pop: true });
   }
 
+  function printMonth(): void {
+    void printPage(() => formatMonthPage({ localizer, config, calendar, month: selection.month }));
+  }
+
   return (
     <ScreenFrame
       title={t('month.title')}
-      subtitle={isolateText(joinLabel([config.name, config.city]))}
+      subtitle={isolateText(joinLabel([config.shortName, config.city]))}
+      headerAction={
+        <IconButton
+          icon="print-outline"
+          label={t('month.page.print')}
+          appearance="header"
+          onPress={printMonth}
+        />
+      }
       onBack={navigation.goBack}
     >
-      <View style={styles.content}>
-        <MonthStepper {...monthSelection} onPressTitle={() => setIsChoosingMonth(true)} />
-        <MonthTable key={month.first} month={month} today={today} onSelect={openDay} />
+      <View style={styles.controls}>
+        <CalendarSystemSwitch selectedSystem={system} onSelect={setSystem} />
+        <MonthStepper selection={selection} onPressTitle={() => setIsChoosingMonth(true)} />
       </View>
+      <MonthTable
+        key={selection.month.first}
+        selection={selection}
+        today={today}
+        onSelect={openDay}
+        onPrint={printMonth}
+      />
+      <PinnedNotice notice={failureNotice} />
       {isChoosingMonth && (
         <BottomSheet title={t('month.choose')} onClose={() => setIsChoosingMonth(false)}>
-          <MonthAndYearChoice {...monthSelection} onDone={() => setIsChoosingMonth(false)} />
+          <MonthAndYearChoice selection={selection} onDone={() => setIsChoosingMonth(false)} />
         </BottomSheet>
       )}
     </ScreenFrame>
@@ -49,6 +79,5 @@ export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>
 }
 
 const styles = StyleSheet.create({
-  // Half the usual gutter, so that seven columns fit 320 points.
-  content: { flex: 1, gap: SPACING.sm, padding: SPACING.sm },
+  controls: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
 });

@@ -1,0 +1,35 @@
+import type { Localizer } from '@/i18n/createLocalizer';
+import { joinRange } from '@/i18n/joinText';
+import { type CalendarMonth, getMonthId, type MonthId } from '@/lib/hijri/calendarMonth';
+import type { HijriCalendar } from '@/lib/hijri/hijriCalendar';
+import { capitalizeFirstLetter } from '@/lib/text';
+import { formatIsoDate, type IsoDate } from '@/lib/time/isoDate';
+
+interface MonthHeading {
+  title: string;
+  /** The months of the other calendar system that overlap the month. */
+  subtitle: string;
+}
+
+function formatMonthAndYear(localizer: Localizer, monthId: MonthId): string {
+  const firstDay = { ...monthId, day: 1 };
+  return monthId.system === 'hijri'
+    ? localizer.formatHijriDate(firstDay, 'monthAndYear')
+    : localizer.formatDate(formatIsoDate(firstDay), 'monthAndYear');
+}
+
+export function formatMonthHeading(
+  localizer: Localizer,
+  calendar: HijriCalendar,
+  month: CalendarMonth,
+): MonthHeading {
+  const otherSystem = month.system === 'hijri' ? 'gregorian' : 'hijri';
+  const formatOtherMonth = (date: IsoDate): string =>
+    formatMonthAndYear(localizer, getMonthId(calendar, otherSystem, date));
+  return {
+    title: capitalizeFirstLetter(formatMonthAndYear(localizer, month)),
+    subtitle: capitalizeFirstLetter(
+      joinRange(formatOtherMonth(month.first), formatOtherMonth(month.last)),
+    ),
+  };
+}
