@@ -3,7 +3,9 @@ import { joinRange } from '@/i18n/joinText';
 import { type CalendarMonth, getMonthId, type MonthId } from '@/lib/hijri/calendarMonth';
 import type { HijriCalendar } from '@/lib/hijri/hijriCalendar';
 import { capitalizeFirstLetter } from '@/lib/text';
-import { formatIsoDate, type IsoDate } from '@/lib/time/isoDate';
+import { formatIsoDate } from '@/lib/time/isoDate';
+
+import { listMonthNames } from './listMonthNames';
 
 interface MonthHeading {
   title: string;
@@ -24,12 +26,14 @@ export function formatMonthHeading(
   month: CalendarMonth,
 ): MonthHeading {
   const otherSystem = month.system === 'hijri' ? 'gregorian' : 'hijri';
-  const formatOtherMonth = (date: IsoDate): string =>
-    formatMonthAndYear(localizer, getMonthId(calendar, otherSystem, date));
+  const start = getMonthId(calendar, otherSystem, month.first);
+  const end = getMonthId(calendar, otherSystem, month.last);
+  const omitsStartYear = start.year === end.year && start.month !== end.month;
+  const startText = omitsStartYear
+    ? (listMonthNames(localizer, otherSystem)[start.month - 1] ?? '')
+    : formatMonthAndYear(localizer, start);
   return {
     title: capitalizeFirstLetter(formatMonthAndYear(localizer, month)),
-    subtitle: capitalizeFirstLetter(
-      joinRange(formatOtherMonth(month.first), formatOtherMonth(month.last)),
-    ),
+    subtitle: capitalizeFirstLetter(joinRange(startText, formatMonthAndYear(localizer, end))),
   };
 }

@@ -39,3 +39,22 @@ describe.each([
     expect(screen.getByRole('button', { name: `${direction} day` })).toBeDisabled();
   });
 });
+
+test('the shortcut of Laylat al-Qadr names the evening on which the night begins', async () => {
+  await renderApp();
+
+  await pressControl('button', /Choose a date/);
+
+  expect(screen.getByText(/The night begins/)).toHaveTextContent(
+    'Saturday, 6 March 2027 The night begins the evening before: Friday, 5 March',
+  );
+});
+
+test('the grid names Laylat al-Qadr on both dates of its night', async () => {
+  await renderApp();
+
+  await openMonthInPicker('2027', 'March');
+
+  expect(screen.getByLabelText(/^Friday, 5 March .* begins in the evening$/)).toBeVisible();
+  expect(screen.getByLabelText(/^Saturday, 6 March .* begins the evening before$/)).toBeVisible();
+});

@@ -38,7 +38,11 @@ export function CalendarSystemSwitch({ selectedSystem, onSelect }: Props): React
               isSelected && { backgroundColor: palette.gold },
             ]}
           >
-            <AppText variant="section" color={isSelected ? 'onGold' : 'secondaryText'} isCentered>
+            <AppText
+              variant="cellStrong"
+              color={isSelected ? 'onGold' : 'secondaryText'}
+              isCentered
+            >
               {label}
             </AppText>
           </TapTarget>
@@ -51,7 +55,7 @@ export function CalendarSystemSwitch({ selectedSystem, onSelect }: Props): React
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.row },
   segment: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
     borderRadius: RADIUS.row,
     borderWidth: SPACING.xs,

@@ -93,8 +93,7 @@ export function MonthTable({ selection, today, onSelect, onPrint }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  // A quarter of the usual gutter, so that seven columns fit 320 points.
-  card: { flex: 1, margin: SPACING.xs, padding: 0, overflow: 'hidden' },
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
   monthHeading: { padding: SPACING.xs },
   footer: { gap: SPACING.sm, padding: SPACING.md },
 });

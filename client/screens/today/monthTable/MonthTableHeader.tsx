@@ -50,5 +50,11 @@ export function MonthTableHeader({ columns, isRamadan }: Props): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingVertical: SPACING.xs, borderBottomWidth: 1 },
   heading: { justifyContent: 'flex-end' },
-  fastingHeading: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.box },
+  fastingHeading: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: 52,
+    borderRadius: RADIUS.box,
+  },
 });

@@ -52,7 +52,7 @@ export function MonthTableRow({ row, columns, isToday, onSelect, onLayout }: Pro
         styles.row,
         { borderColor: palette.divider },
         jumaText !== null && { backgroundColor: palette.greenTint },
-        holidayText !== null && { backgroundColor: palette.goldTint },
+        holidayText !== null && { backgroundColor: palette.goldTint, borderColor: palette.gold },
         isToday && { backgroundColor: palette.highlight },
       ]}
     >

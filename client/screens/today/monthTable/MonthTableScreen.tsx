@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { IconButton } from '@/components/IconButton';
@@ -23,6 +23,8 @@ import { CalendarSystemSwitch } from './CalendarSystemSwitch';
 import { MonthTable } from './MonthTable';
 import { usePrinter } from './usePrinter';
 
+const NARROW_SCREEN_WIDTH = 360;
+
 export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>): ReactNode {
   const navigation = useNavigation();
   const { config } = useRuntime();
@@ -34,6 +36,8 @@ export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>
   const selection = useMonthSelection(system, route.params.date, today);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const { failureNotice, printPage } = usePrinter();
+  // Less than the usual gutter, so that seven columns fit 320 points.
+  const gutter = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? SPACING.xs : SPACING.sm;
 
   function openDay(date: IsoDate): void {
     navigation.navigate('Today', { date, selectedOn: today }, { pop: true });
@@ -57,17 +61,17 @@ export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>
       }
       onBack={navigation.goBack}
     >
-      <View style={styles.controls}>
+      <View style={{ flex: 1, gap: gutter, padding: gutter }}>
         <CalendarSystemSwitch selectedSystem={system} onSelect={setSystem} />
         <MonthStepper selection={selection} onPressTitle={() => setIsChoosingMonth(true)} />
+        <MonthTable
+          key={selection.month.first}
+          selection={selection}
+          today={today}
+          onSelect={openDay}
+          onPrint={printMonth}
+        />
       </View>
-      <MonthTable
-        key={selection.month.first}
-        selection={selection}
-        today={today}
-        onSelect={openDay}
-        onPrint={printMonth}
-      />
       <PinnedNotice notice={failureNotice} />
       {isChoosingMonth && (
         <BottomSheet title={t('month.choose')} onClose={() => setIsChoosingMonth(false)}>
@@ -77,7 +81,3 @@ export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
-});
