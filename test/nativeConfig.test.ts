@@ -20,6 +20,10 @@ const usageKeys = Object.keys(infoPlist)
   .filter((key) => key.includes('UsageDescription'))
   .sort();
 
+function loadLocale(language) {
+  return JSON.parse(readFileSync(appConfig.locales[language], 'utf8'));
+}
+
 function listPermissions({ isBlocked }) {
   return manifest['uses-permission']
     .filter(({ $ }) => ($['tools:node'] === 'remove') === isBlocked)
@@ -67,11 +71,13 @@ test("no native setting overrides the member's layout direction", () => {
   expect(manifest.application[0].$['android:supportsRtl']).toBe('true');
 });
 
-test('iOS has usage texts only for the calendar editor and the location in use', () => {
+test('iOS has usage texts only for the calendar editor, the location in use and the compass', () => {
   expect(usageKeys).toEqual([
     'NSCalendarsUsageDescription',
     'NSCalendarsWriteOnlyAccessUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    // App Store Connect rejects a binary that links the motion APIs without this text.
+    'NSMotionUsageDescription',
   ]);
 });
 
@@ -90,9 +96,21 @@ test('the iOS privacy manifest gives a reason for each API category', () => {
   });
 });
 
-test.each(LANGUAGES)("%s has the app's name and every usage text", (language) => {
-  const { ios, android } = JSON.parse(readFileSync(appConfig.locales[language], 'utf8'));
+test('iOS may query whether the device has a dialer', () => {
+  expect(infoPlist.LSApplicationQueriesSchemes).toContain('tel');
+});
 
-  expect(Object.keys(ios).sort()).toEqual(['CFBundleDisplayName', ...usageKeys]);
-  expect(android.app_name).toBe(ios.CFBundleDisplayName);
+test('expo.name is the name on the home screen', () => {
+  expect(infoPlist.CFBundleDisplayName).toBe(appConfig.name);
+});
+
+test.each(LANGUAGES)('%s has every usage text and does not override the name', (language) => {
+  const { ios, ...otherEntries } = loadLocale(language);
+
+  expect(Object.keys(ios).sort()).toEqual(usageKeys);
+  expect(otherEntries).toEqual({});
+});
+
+test('a phone in another language gets the English usage texts', () => {
+  expect(infoPlist).toMatchObject(loadLocale('en').ios);
 });
