@@ -10,6 +10,7 @@ import { PinnedNotice } from '@/components/PinnedNotice';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useHandoff } from '@/hooks/useHandoff';
+import { usePrayerPeriod } from '@/hooks/usePrayerPeriod';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { SPACING } from '@/theme/metrics';
@@ -17,7 +18,10 @@ import { SPACING } from '@/theme/metrics';
 import { describeTimeSources } from './describeTimeSources';
 import { IdentityBanner } from './IdentityBanner';
 
+const PRIVACY_TOPICS = ['collection', 'location', 'retention', 'backup', 'calendar'] as const;
+
 const CREDITS = [
+  { role: 'app', icon: 'information-circle-outline', sources: 'Munara' },
   { role: 'times', icon: 'sunny-outline', sources: 'Adhan, Batoul Apps (MIT); SunCalc (BSD)' },
   {
     role: 'hijri',
@@ -44,8 +48,22 @@ export function AppInfoScreen(): ReactNode {
   const localizer = useLocalizer();
   const { t, isolateText } = localizer;
   const { failureNotice, openLink } = useHandoff();
+  const { today } = usePrayerPeriod();
+  const legalLinks = [
+    { icon: 'document-text-outline', label: t('about.imprint'), url: config.imprintUrl },
+    { icon: 'shield-checkmark-outline', label: t('about.privacyPolicy'), url: config.privacyUrl },
+  ] as const;
+  const privacyParagraphs = [
+    t('about.privacyStatement.controller', {
+      name: isolateText(config.name),
+      address: isolateText(config.address),
+      email: isolateText(config.contactEmail),
+    }),
+    ...PRIVACY_TOPICS.map((topic) => t(`about.privacyStatement.${topic}`)),
+  ];
+
   return (
-    <ScreenFrame title={t('about.title')} onBack={navigation.goBack}>
+    <ScreenFrame title={t('about.section')} onBack={navigation.goBack}>
       <ScrollContent>
         <IdentityBanner
           title={t('common.appName')}
@@ -58,12 +76,23 @@ export function AppInfoScreen(): ReactNode {
             subtitle={isolateText(config.address)}
             onPress={() => openLink({ kind: 'maps', value: config.address })}
           />
+          {legalLinks.map(
+            ({ icon, label, url }) =>
+              url !== undefined && (
+                <LinkItem
+                  key={icon}
+                  icon={icon}
+                  label={label}
+                  onPress={() => openLink({ kind: 'webPage', value: url })}
+                />
+              ),
+          )}
         </ListGroup>
         <ParagraphGroup
           title={t('about.times')}
-          paragraphs={describeTimeSources(config, localizer)}
+          paragraphs={describeTimeSources(config, today, localizer)}
         />
-        <ParagraphGroup title={t('about.privacy')} paragraphs={[t('about.privacyStatement')]} />
+        <ParagraphGroup title={t('about.privacy')} paragraphs={privacyParagraphs} />
         <ListGroup title={t('about.credits')}>
           {CREDITS.map(({ role, icon, sources }) => (
             <ListItem
