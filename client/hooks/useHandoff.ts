@@ -18,7 +18,7 @@ interface HandoffControls {
 export function useHandoff(): HandoffControls {
   const { linkOpener } = useRuntime().services;
   const { t, isolateText } = useLocalizer();
-  const { copiedText, copyText } = useClipboard();
+  const { findCopyResult, copyText } = useClipboard();
   const [failedValue, setFailedValue] = useState<string | null>(null);
 
   const trackHandoff: HandoffControls['trackHandoff'] = async (handoff, value) => {
@@ -31,7 +31,7 @@ export function useHandoff(): HandoffControls {
       title: t('common.couldNotOpen'),
       message: isolateText(value),
       action: {
-        label: t(copiedText === value ? 'common.copied' : 'common.copy'),
+        label: findCopyResult(value)?.message ?? t('common.copy'),
         onPress: () => copyText(value),
       },
       onDismiss: () => setFailedValue(null),

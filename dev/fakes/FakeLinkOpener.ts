@@ -3,6 +3,7 @@ import type { HandoffResult, Link, LinkOpener } from '@/services/LinkOpener';
 export class FakeLinkOpener implements LinkOpener {
   readonly openedLinks: Link[] = [];
   canOpenLinks = true;
+  canCopy = true;
   settingsOpenCount = 0;
   clipboardText: string | null = null;
 
@@ -22,6 +23,7 @@ export class FakeLinkOpener implements LinkOpener {
   }
 
   async copyText(text: string): Promise<HandoffResult> {
+    if (!this.canCopy) return { status: 'failed' };
     this.clipboardText = text;
     return { status: 'done' };
   }

@@ -11,6 +11,7 @@ import type { BankAccount } from '@/lib/config/mosqueSchema';
 import { SPACING } from '@/theme/metrics';
 
 const FIELDS = ['holder', 'iban', 'bic', 'reference'] as const;
+const COPY_STATUS_COLORS = { done: 'green', failed: 'danger' } as const;
 
 interface Props {
   bankAccount: BankAccount;
@@ -38,26 +39,29 @@ export function BankTransferItem({ bankAccount }: Props): ReactNode {
 
 function BankAccountFields({ bankAccount }: Props): ReactNode {
   const { t, isolateText, joinCaption } = useLocalizer();
-  const { copiedText, copyText } = useClipboard();
+  const { findCopyResult, copyText } = useClipboard();
 
   return FIELDS.map((field) => {
     const value = bankAccount[field];
     if (value === undefined) return null;
     // Banking apps limit the length of the IBAN field, so spaces would cut off its end.
     const clipboardText = field === 'iban' ? value.replace(/\s/g, '') : value;
-    const isCopied = copiedText === clipboardText;
+    const copyResult = findCopyResult(clipboardText);
     return (
       <View key={field} style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="caption" color={isCopied ? 'green' : 'secondaryText'}>
-            {joinCaption([t(`bank.${field}`), isCopied && t('common.copied')])}
+          <AppText
+            variant="caption"
+            color={copyResult ? COPY_STATUS_COLORS[copyResult.status] : 'secondaryText'}
+          >
+            {joinCaption([t(`bank.${field}`), copyResult?.message])}
           </AppText>
           <AppText variant="label" selectable>
             {isolateText(value)}
           </AppText>
         </View>
         <IconButton
-          icon={isCopied ? 'checkmark' : 'copy-outline'}
+          icon={copyResult?.status === 'done' ? 'checkmark' : 'copy-outline'}
           label={t('common.copyNamed', { name: t(`bank.${field}`) })}
           onPress={() => copyText(clipboardText)}
         />

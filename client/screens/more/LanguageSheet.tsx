@@ -26,14 +26,18 @@ export function LanguageSheet({ onClose }: Props): ReactNode {
   const [preferences, changePreferences] = useStoredSettings(stores.preferences);
   const [needsRestart, setNeedsRestart] = useState(false);
 
-  function confirmLanguage(language: Language): void {
+  async function confirmLanguage(language: Language): Promise<void> {
     changePreferences({ language, isLanguageConfirmed: true });
-    if (getLanguageDirection(language) === layoutDirection) onClose();
+    if (getLanguageDirection(language) === layoutDirection) return onClose();
+
+    // A restart would discard an unsaved language, so the storage notice shows instead.
+    await stores.preferences.syncStorage();
+    if (stores.preferences.getState().error) onClose();
     else setNeedsRestart(true);
   }
 
   function selectLanguage(language: Language): void {
-    if (preferences.isLanguageConfirmed) confirmLanguage(language);
+    if (preferences.isLanguageConfirmed) void confirmLanguage(language);
     else changePreferences({ language });
   }
 
@@ -56,7 +60,7 @@ export function LanguageSheet({ onClose }: Props): ReactNode {
     );
   }
 
-  const confirmSelection = (): void => confirmLanguage(preferences.language);
+  const confirmSelection = (): Promise<void> => confirmLanguage(preferences.language);
   return (
     <BottomSheet
       title={t('settings.chooseLanguage')}

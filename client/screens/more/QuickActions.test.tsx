@@ -35,3 +35,14 @@ test.each([
 
   expect(screen.queryAllByText('Message')).toHaveLength(expectedCount);
 });
+
+test('a failed copy of a link says so', async () => {
+  const { linkOpener } = await renderMoreTab();
+  linkOpener.canOpenLinks = false;
+  linkOpener.canCopy = false;
+
+  await pressControl('button', 'Donate');
+  await pressControl('button', 'Copy');
+
+  expect(screen.getByText('Could not copy')).toBeVisible();
+});
