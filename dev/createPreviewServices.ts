@@ -11,10 +11,10 @@ import type { NotificationPermission } from '@/services/ReminderScheduler';
 import { createBrowserLocale } from './fakes/createBrowserLocale';
 import { createFakeFetch } from './fakes/createFakeFetch';
 import { createPreviewCompass } from './fakes/createPreviewCompass';
+import { createPreviewLocationSource } from './fakes/createPreviewLocationSource';
 import { FakeCalendarExporter } from './fakes/FakeCalendarExporter';
 import { FakeHapticFeedback } from './fakes/FakeHapticFeedback';
 import { FakeLinkOpener } from './fakes/FakeLinkOpener';
-import { FakeLocationSource } from './fakes/FakeLocationSource';
 import { FakePrinter } from './fakes/FakePrinter';
 import { FakeReminderScheduler } from './fakes/FakeReminderScheduler';
 import { showHandoffToast } from './showHandoffToast';
@@ -49,8 +49,6 @@ export function createPreviewServices(query: URLSearchParams, config: MosqueConf
   });
 
   const coordinates = parseCoordinates(query.get('location')) ?? config;
-  const locationSource = new FakeLocationSource({ status: 'denied' });
-  if (query.get('location') !== 'denied') locationSource.setPosition(coordinates, clock.getNow());
 
   const reminderScheduler = new FakeReminderScheduler(clock);
   reminderScheduler.permission = parsePermission(query.get('notifications'));
@@ -63,7 +61,10 @@ export function createPreviewServices(query: URLSearchParams, config: MosqueConf
     haptics: new FakeHapticFeedback(),
     linkOpener: new FakeLinkOpener(showHandoffToast),
     reminderScheduler,
-    locationSource,
+    locationSource: createPreviewLocationSource(
+      query.get('location') === 'denied' ? null : coordinates,
+      clock.getNow(),
+    ),
     compassSensor: createPreviewCompass(query.get('heading'), coordinates, clock),
     postalLookup: createBundledPostalLookup(),
     eventsSource: createCalendarFeedSource(

@@ -52,6 +52,15 @@ export function createLocationController({
   const lastKnownPosition = createStore<Position | null>(() => null);
   let failedAt: string | null = null;
 
+  function getTravelState(): TravelState {
+    return {
+      savedLocation: stores.qiblaLocation.getState().data,
+      lastKnownPosition: lastKnownPosition.getState(),
+      deviceTimezone: clock.getDeviceTimezone(),
+      now: clock.getNow(),
+    };
+  }
+
   function setActivity(activity: LocationStatus['activity']): void {
     status.setState({ activity, failure: null });
   }
@@ -68,7 +77,7 @@ export function createLocationController({
     setActivity('idle');
   }
 
-  async function locateDevice(activityOnFailure: 'idle' | 'searching'): Promise<void> {
+  async function locateDevice(trigger: 'automatic' | 'manual'): Promise<void> {
     setActivity('locating');
     const result = await locationSource.requestPosition();
     const town =
@@ -80,7 +89,8 @@ export function createLocationController({
       saveLocation('gps', result.coordinates, town?.name ?? '');
     } else {
       failedAt = clock.getNow().toISOString();
-      status.setState({ activity: activityOnFailure, failure: result.status });
+      const keepsPlace = trigger === 'automatic' && hasValidEnteredPlace(getTravelState());
+      status.setState({ activity: keepsPlace ? 'idle' : 'searching', failure: result.status });
     }
   }
 
@@ -91,24 +101,19 @@ export function createLocationController({
 
   async function refreshSavedLocation(): Promise<void> {
     await Promise.all([stores.qiblaLocation.syncStorage(), refreshLastKnownPosition()]);
-    const state: TravelState = {
-      savedLocation: stores.qiblaLocation.getState().data,
-      lastKnownPosition: lastKnownPosition.getState(),
-      deviceTimezone: clock.getDeviceTimezone(),
-      now: clock.getNow(),
-    };
+    const state = getTravelState();
     if (status.getState().activity !== 'idle' || isSavedLocationReusable(state)) return;
 
     const hasFallback = state.savedLocation !== null && !hasLeftSavedLocation(state);
     const hasJustFailed = failedAt !== null && isWithinMaxAge(failedAt, RETRY_DELAY_MS, state.now);
     if (hasFallback && hasJustFailed) return;
-    await locateDevice(hasValidEnteredPlace(state) ? 'idle' : 'searching');
+    await locateDevice('automatic');
   }
 
   async function retryIfAccessGranted(): Promise<void> {
     if (!(await locationSource.hasAccess())) return;
     const { failure } = status.getState();
-    if (failure === 'denied' || failure === 'servicesDisabled') await locateDevice('searching');
+    if (failure === 'denied' || failure === 'servicesDisabled') await locateDevice('manual');
   }
 
   function confirmSavedLocation(): void {
@@ -123,7 +128,7 @@ export function createLocationController({
     refreshSavedLocation,
     retryIfAccessGranted,
     confirmSavedLocation,
-    requestGpsLocation: () => locateDevice('searching'),
+    requestGpsLocation: () => locateDevice('manual'),
     startSearch: () => setActivity('searching'),
     cancelSearch: () => setActivity('idle'),
     selectPlace: (place, label = formatPlace(place)) => saveLocation('postal', place, label),

@@ -66,7 +66,9 @@ export function CompassPanel({
         )}
       </View>
       <View style={styles.facts}>
-        <AppText>{t('qibla.distance', { distance: formatDecimal(roundedDistanceKm) })}</AppText>
+        <AppText isCentered>
+          {t('qibla.distance', { distance: formatDecimal(roundedDistanceKm) })}
+        </AppText>
         {guidance && (
           <Badge
             tone={ACCURACY_TONES[guidance.accuracy]}

@@ -9,7 +9,7 @@ import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { findFastingLabel } from '@/lib/prayer/findFastingLabel';
-import { countDaysBetween } from '@/lib/time/isoDate';
+import { countDaysBetween, type IsoDate } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';
 import type { LocalPrayerTime } from '@/lib/travel/calculateLocalTimes';
 import { SPACING } from '@/theme/metrics';
@@ -17,6 +17,8 @@ import { usePalette } from '@/theme/usePalette';
 
 interface Props {
   title: string;
+  /** A time on another date is marked +1 or -1. */
+  date: IsoDate;
   prayerTimes: LocalPrayerTime[];
   next: LocalPrayerTime | undefined;
   timezone: string;
@@ -25,10 +27,10 @@ interface Props {
 interface RowProps {
   prayerTime: LocalPrayerTime;
   isNext: boolean;
-  timezone: string;
+  dayOffset: number;
 }
 
-export function LocalTimeList({ title, prayerTimes, next, timezone }: Props): ReactNode {
+export function LocalTimeList({ title, date, prayerTimes, next, timezone }: Props): ReactNode {
   const palette = usePalette();
   return (
     <View>
@@ -40,7 +42,7 @@ export function LocalTimeList({ title, prayerTimes, next, timezone }: Props): Re
             key={prayerTime.prayer}
             prayerTime={prayerTime}
             isNext={prayerTime === next}
-            timezone={timezone}
+            dayOffset={countDaysBetween(date, getZonedDate(prayerTime.time, timezone))}
           />
         ))}
       </Surface>
@@ -48,12 +50,11 @@ export function LocalTimeList({ title, prayerTimes, next, timezone }: Props): Re
   );
 }
 
-function LocalTimeRow({ prayerTime, isNext, timezone }: RowProps): ReactNode {
+function LocalTimeRow({ prayerTime, isNext, dayOffset }: RowProps): ReactNode {
   const { prayer, date, time } = prayerTime;
   const palette = usePalette();
   const { t, formatSignedNumber, formatTimeOfDay } = useLocalizer();
   const fastingLabel = findFastingLabel(useHijriCalendar(), date, prayer);
-  const dayOffset = countDaysBetween(date, getZonedDate(time, timezone));
   const color = isNext ? 'onGreen' : 'text';
   const label = joinLabel([
     t(`prayers.${prayer}`),

@@ -37,13 +37,13 @@ export function LocalTimesResult({ coordinates, timezone, now }: Props): ReactNo
 
   const { tonight, today, tomorrow, next } = localTimes;
   const date = getZonedDate(now, timezone);
+  const nextDate = addDays(date, 1);
+  const todayTitle = joinCaption([t('common.today'), formatDate(date, 'shortDate')]);
+  const tomorrowTitle = joinCaption([t('common.tomorrow'), formatDate(nextDate, 'shortDate')]);
   const sections = [
-    { title: t('travel.tonight'), prayerTimes: tonight },
-    { title: joinCaption([t('common.today'), formatDate(date, 'shortDate')]), prayerTimes: today },
-    {
-      title: joinCaption([t('common.tomorrow'), formatDate(addDays(date, 1), 'shortDate')]),
-      prayerTimes: tomorrow,
-    },
+    { title: t('travel.tonight'), date, prayerTimes: tonight },
+    { title: todayTitle, date, prayerTimes: today },
+    { title: tomorrowTitle, date: nextDate, prayerTimes: tomorrow },
   ].filter(({ prayerTimes }) => prayerTimes.length > 0);
 
   return (

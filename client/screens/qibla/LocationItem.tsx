@@ -1,22 +1,24 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
-import { ListItem } from '@/components/ListItem';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time/durations';
 import { calculateAgeMs } from '@/lib/travel/position';
 import type { LabelledPosition } from '@/lib/travel/QiblaLocation';
+import { SPACING } from '@/theme/metrics';
 
 interface Props {
   location: LabelledPosition;
   now: Date;
 }
 
-function formatAge(t: TFunction, ageMs: number): string | undefined {
-  if (ageMs === Infinity) return undefined;
+function formatAge(t: TFunction, ageMs: number): string | null {
+  if (ageMs === Infinity) return null;
   if (ageMs >= DAY_MS) return t('calendar.daysAgo', { count: Math.floor(ageMs / DAY_MS) });
   if (ageMs >= HOUR_MS) return t('calendar.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
   if (ageMs >= MINUTE_MS) return t('calendar.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
@@ -31,11 +33,13 @@ export function LocationItem({ location, now }: Props): ReactNode {
   const gpsLabel =
     label === '' ? t('location.gps') : t('location.near', { town: isolateText(label) });
   return (
-    <ListItem
-      icon="location-outline"
-      label={source === 'gps' ? gpsLabel : isolateText(label)}
-      subtitle={isLocating ? t('location.locating') : formatAge(t, calculateAgeMs(location, now))}
-    >
+    <View style={styles.row}>
+      <View accessible style={styles.texts}>
+        <AppText variant="name">{source === 'gps' ? gpsLabel : isolateText(label)}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {isLocating ? t('location.locating') : formatAge(t, calculateAgeMs(location, now))}
+        </AppText>
+      </View>
       <IconButton
         icon="locate-outline"
         label={t('location.update')}
@@ -46,6 +50,11 @@ export function LocationItem({ location, now }: Props): ReactNode {
         label={t('location.change')}
         onPress={locationController.startSearch}
       />
-    </ListItem>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
+  texts: { flex: 1 },
+});

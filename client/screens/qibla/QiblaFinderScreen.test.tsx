@@ -150,3 +150,11 @@ test('an expired GPS fix can be kept after a failed position request', async () 
 
   expect(screen.getByText('137°')).toBeVisible();
 });
+
+test('a failed update of an entered place shows the failure', async () => {
+  await reopenWithEnteredPlace({ status: 'timeout' });
+
+  await pressControl('button', 'Use my current location');
+
+  expect(screen.getByText('Your location could not be found')).toBeVisible();
+});
