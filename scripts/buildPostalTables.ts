@@ -1,10 +1,11 @@
-import { groupByKey } from '@/lib/collections';
+import { createRecord, groupByKey } from '@/lib/collections';
 import { POSTAL_COUNTRIES, type PostalCountry, type PostalEntry } from '@/lib/places/places';
 
 import { createTownTable } from './postal/createTownTable';
 import { type GazetteerPlace, loadGazetteer } from './postal/gazetteer';
+import { listTowns } from './postal/listTowns';
 import { type LocatedRecord, locateRecords } from './postal/locateRecords';
-import { listPositionFaults } from './postal/positionChecks';
+import { listPositionViolations } from './postal/positionChecks';
 import { loadPostalRecords } from './postal/postalSources';
 import { formatJsonEntries, saveFile } from './support/files';
 
@@ -17,8 +18,8 @@ function createPostalEntry({
 
 function buildPostalTable(country: PostalCountry, gazetteer: GazetteerPlace[]): LocatedRecord[] {
   const records = locateRecords(country, loadPostalRecords(country), gazetteer);
-  const faults = listPositionFaults(country, records);
-  if (faults.length > 0) throw new Error(faults.join('\n'));
+  const violations = listPositionViolations(country, records);
+  if (violations.length > 0) throw new Error(violations.join('\n'));
 
   saveFile(
     `postal/${country}.json`,
@@ -32,7 +33,9 @@ function buildPostalTable(country: PostalCountry, gazetteer: GazetteerPlace[]): 
 }
 
 const gazetteer = loadGazetteer();
-const postalRecords = POSTAL_COUNTRIES.flatMap((country) => buildPostalTable(country, gazetteer));
-const townTable = createTownTable(gazetteer, postalRecords);
-saveFile('postal/towns.json', `${JSON.stringify(townTable, null, 1)}\n`);
-console.log(`towns.json: ${townTable.towns.length} towns`);
+const recordsByCountry = createRecord(POSTAL_COUNTRIES, (country) =>
+  buildPostalTable(country, gazetteer),
+);
+const townTable = createTownTable(listTowns(gazetteer, recordsByCountry));
+saveFile('postal/towns.json', `${formatJsonEntries(Object.entries(townTable))}\n`);
+console.log(`towns.json: ${townTable.names.length} towns`);

@@ -33,14 +33,18 @@ export function convertToLatinDigits(text: string): string {
     .replace(/[\u06f0-\u06f9]/g, (digit) => String(PERSIAN_DIGITS.indexOf(digit)));
 }
 
-/** Returns the words and numbers of text in lower case, without diacritics or punctuation. */
-export function listNormalizedWords(text: string): string[] {
-  const normalizedText = convertToLatinDigits(text)
+/** Returns text in lower case and without diacritics. */
+export function normalizeLetters(text: string): string {
+  return text
     .normalize('NFD')
     .toLowerCase()
     .replace(MARK_PATTERN, '')
     .replace(UNDECOMPOSED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter);
-  return normalizedText.match(WORD_PATTERN) ?? [];
+}
+
+/** Returns the words and numbers of text in lower case, without diacritics or punctuation. */
+export function listNormalizedWords(text: string): string[] {
+  return normalizeLetters(convertToLatinDigits(text)).match(WORD_PATTERN) ?? [];
 }
 
 /** For a heading that starts with a Bosnian weekday or month, which are lower case. */

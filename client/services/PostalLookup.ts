@@ -1,9 +1,10 @@
 import type { Coordinates } from '@/lib/coordinates';
-import type { Place, PostalCountry } from '@/lib/places/places';
+import type { Place, PlaceMatch, PostalCountry } from '@/lib/places/places';
 
 /** Every method reads bundled tables and sends no request. */
 export interface PostalLookup {
   findPostalCode(country: PostalCountry, postalCode: string): Promise<Place | null>;
-  findTowns(query: string): Promise<Place[]>;
+  /** Returns the best matches first. */
+  findTowns(query: string): Promise<PlaceMatch[]>;
   findNearestTown(coordinates: Coordinates): Promise<Place | null>;
 }

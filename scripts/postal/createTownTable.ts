@@ -1,72 +1,58 @@
-import { createRecord } from '@/lib/collections';
-import { calculateDistanceKm } from '@/lib/coordinates';
+import { createRecord, groupByKey } from '@/lib/collections';
 import { LANGUAGES } from '@/lib/languages';
-import type { TownTable } from '@/lib/places/places';
-import { createSearchKey } from '@/lib/places/townIndex';
+import { calculateCellIndex } from '@/lib/places/gridCell';
+import { ALIAS_SEPARATOR, type TownTable } from '@/lib/places/townTable';
 
-import type { GazetteerPlace } from './gazetteer';
-import type { LocatedRecord } from './locateRecords';
+import { listAliasKeys } from './listAliasKeys';
+import { getPopulation, type Town } from './Town';
 
-const MIN_POPULATION = 100_000;
-// GeoNames does not tag its aliases by language, so only well-known cities get them.
-const MIN_ALIAS_POPULATION = 1_000_000;
-const ALIAS_COUNTRIES = ['DE', 'AT', 'CH', 'BA'];
-// Latin names that are not airport codes or lower-case transliterations, and Arabic names.
-const ALIAS_PATTERN = /^(?=\p{Lu}\p{Ll})[\p{Script=Latin} .'-]{3,20}$|^[\u0621-\u064a ]+$/u;
-const SAME_CITY_KM = 10;
+// A typical density of a European city. It gives Sarajevo a radius of 8 km, and Berlin 19 km.
+const INHABITANTS_PER_SQUARE_KM = 3_000;
 
-function isListed({ country, population, isCapital, isDistrict }: GazetteerPlace): boolean {
-  return country === 'BA' || isCapital || (population >= MIN_POPULATION && !isDistrict);
+function calculateRadiusKm(town: Town): number {
+  return Math.floor(Math.sqrt(getPopulation(town) / INHABITANTS_PER_SQUARE_KM / Math.PI));
 }
 
-function listAliases(place: GazetteerPlace): string[] {
-  const hasAliases =
-    place.isCapital ||
-    place.population >= MIN_ALIAS_POPULATION ||
-    ALIAS_COUNTRIES.includes(place.country);
-  return hasAliases ? place.alternateNames.filter((name) => ALIAS_PATTERN.test(name)) : [];
+function listSizeClasses(towns: Town[]): TownTable['sizeClasses'] {
+  const radiiKm = towns.map(calculateRadiusKm);
+  return [...new Set(radiiKm)].map((radiusKm) => ({
+    radiusKm,
+    endRowIndex: radiiKm.lastIndexOf(radiusKm) + 1,
+  }));
 }
 
-/** Prefers the postal tables' "München" to GeoNames' "Munich". */
-function getLocalName(place: GazetteerPlace, postalRecords: LocatedRecord[]): string {
-  if (!ALIAS_COUNTRIES.includes(place.country)) return place.name;
-  const record = postalRecords.find(
-    ({ label, coordinates }) =>
-      place.alternateNames.includes(label) &&
-      calculateDistanceKm(place, coordinates) < SAME_CITY_KM,
+/** Arabic keys get their own entry, because Hermes stores a string that is not ASCII as UTF-16. */
+function listAliasEntries(town: Town, rowIndex: number): string[] {
+  const keysByEncoding = groupByKey(listAliasKeys(town), (key) => /^\p{ASCII}+$/u.test(key));
+  return [...keysByEncoding.values()].map((keys) => [rowIndex, ...keys].join(ALIAS_SEPARATOR));
+}
+
+function createPostalCodeRecord(towns: Town[]): TownTable['postalCodes'] {
+  const namesakes = [...groupByKey(towns, ({ name, country }) => `${country} ${name}`).values()]
+    .filter((group) => group.length > 1)
+    .flat();
+  return Object.fromEntries(
+    namesakes.flatMap((town) => (town.postalCode ? [[towns.indexOf(town), town.postalCode]] : [])),
   );
-  return record?.label ?? place.name;
 }
 
-function formatTownRow(place: GazetteerPlace, postalRecords: LocatedRecord[]): string {
-  const name = getLocalName(place, postalRecords);
-  const keys = new Set([name, place.name, ...listAliases(place)].map(createSearchKey));
-  // Several large cities of the United States share a name.
-  const label = place.country === 'US' ? `${name}, ${place.region}` : name;
-  return [
-    label,
-    place.country,
-    place.latitude.toFixed(2),
-    place.longitude.toFixed(2),
-    ...keys,
-  ].join('|');
+function createCountryNames(towns: Town[]): TownTable['countryNames'] {
+  const countries = [...new Set(towns.map(({ country }) => country))].sort();
+  return createRecord(LANGUAGES, (language) => {
+    const displayNames = new Intl.DisplayNames(language, { type: 'region' });
+    return createRecord(countries, (country) => displayNames.of(country) ?? country);
+  });
 }
 
-export function createTownTable(
-  gazetteer: GazetteerPlace[],
-  postalRecords: LocatedRecord[],
-): TownTable {
-  const places = gazetteer
-    .filter(isListed)
-    .sort((left, right) => right.population - left.population);
-  const countries = [...new Set(places.map(({ country }) => country))].sort();
+/** towns must be sorted by descending population. */
+export function createTownTable(towns: Town[]): TownTable {
   return {
-    countryNames: createRecord(countries, (country) =>
-      createRecord(
-        LANGUAGES,
-        (language) => new Intl.DisplayNames(language, { type: 'region' }).of(country) ?? country,
-      ),
-    ),
-    towns: places.map((place) => formatTownRow(place, postalRecords)),
+    names: towns.map(({ name }) => name),
+    countries: towns.map(({ country }) => country),
+    cellIndices: towns.map(calculateCellIndex),
+    sizeClasses: listSizeClasses(towns),
+    aliases: towns.flatMap(listAliasEntries),
+    postalCodes: createPostalCodeRecord(towns),
+    countryNames: createCountryNames(towns),
   };
 }

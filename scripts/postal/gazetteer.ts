@@ -11,6 +11,7 @@ export interface GazetteerPlace extends Coordinates {
   /** The canton or state code, where GeoNames has one. */
   region: string;
   population: number;
+  timezone: string;
   isCapital: boolean;
   isDistrict: boolean;
 }
@@ -18,6 +19,7 @@ export interface GazetteerPlace extends Coordinates {
 // The column indices of GeoNames' tab-separated export.
 const COLUMNS = {
   name: 1,
+  asciiName: 2,
   alternateNames: 3,
   latitude: 4,
   longitude: 5,
@@ -25,21 +27,24 @@ const COLUMNS = {
   country: 8,
   region: 10,
   population: 14,
+  timezone: 17,
 };
 
 function parsePlace(line: string): GazetteerPlace {
   const cells = line.split('\t');
   const getCell = (column: keyof typeof COLUMNS): string => cells[COLUMNS[column]] ?? '';
   return {
-    name: getCell('name'),
+    name: /\p{Script=Cyrillic}/u.test(getCell('name')) ? getCell('asciiName') : getCell('name'),
     alternateNames: getCell('alternateNames').split(',').filter(Boolean),
     latitude: Number(getCell('latitude')),
     longitude: Number(getCell('longitude')),
     country: getCell('country'),
     region: getCell('region'),
     population: Number(getCell('population')),
+    timezone: getCell('timezone'),
     isCapital: getCell('featureCode') === 'PPLC',
-    isDistrict: getCell('featureCode') === 'PPLX',
+    // The numbered districts of Swiss cities have the feature code of a town.
+    isDistrict: getCell('featureCode') === 'PPLX' || getCell('name').includes('(Kreis '),
   };
 }
 
@@ -50,4 +55,18 @@ export function loadGazetteer(): GazetteerPlace[] {
     .trim()
     .split('\n')
     .map(parsePlace);
+}
+
+/** Groups places under the key of their name and of each alternate name. */
+export function groupPlacesByName(
+  places: GazetteerPlace[],
+  createKey: (name: string) => string,
+): Map<string, GazetteerPlace[]> {
+  const placesByKey = new Map<string, GazetteerPlace[]>();
+  for (const place of places) {
+    for (const key of new Set([place.name, ...place.alternateNames].map(createKey))) {
+      placesByKey.set(key, [...(placesByKey.get(key) ?? []), place]);
+    }
+  }
+  return placesByKey;
 }

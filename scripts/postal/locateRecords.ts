@@ -1,11 +1,14 @@
-import { groupByKey } from '@/lib/collections';
 import type { Coordinates } from '@/lib/coordinates';
 import type { PostalCountry } from '@/lib/places/places';
-import { createSearchKey } from '@/lib/places/townIndex';
+import { createSearchKey } from '@/lib/places/searchKey';
 
-import type { GazetteerPlace } from './gazetteer';
-import { calculateNeighbourDistanceKm, findPositionFault, listNeighbours } from './positionChecks';
-import type { PostalRecord } from './postalSources';
+import { type GazetteerPlace, groupPlacesByName } from './gazetteer';
+import {
+  calculateNeighbourDistanceKm,
+  findPositionViolation,
+  listNeighbours,
+} from './positionChecks';
+import { listRecordNames, type PostalRecord } from './PostalRecord';
 
 export interface LocatedRecord extends PostalRecord {
   coordinates: Coordinates;
@@ -15,29 +18,26 @@ export interface LocatedRecord extends PostalRecord {
 // A place that shares only the first words of a name must be this close to the neighbouring codes.
 const MAX_PARTIAL_MATCH_KM = 20;
 
-/** Returns the keys of "Haid bei Ansfelden", "Haid bei" and "Haid", the most specific first. */
+/** Returns the keys of "Haid bei Ansfelden" and "Haid", the most specific first. */
 function listNameKeys(name: string): string[] {
   const words = createSearchKey(name).split(' ');
   return words.map((_, index) => words.slice(0, words.length - index).join(' '));
 }
 
-function hasSameName({ label }: PostalRecord, { name, alternateNames }: GazetteerPlace): boolean {
-  return createSearchKey(label) === createSearchKey(name) || alternateNames.includes(label);
+function hasSameName(record: PostalRecord, { name, alternateNames }: GazetteerPlace): boolean {
+  return listRecordNames(record).some(
+    (recordName) =>
+      createSearchKey(recordName) === createSearchKey(name) || alternateNames.includes(recordName),
+  );
 }
 
 function createPlaceFinder(places: GazetteerPlace[]): (record: PostalRecord) => GazetteerPlace[] {
-  const namedPlaces = places.flatMap((place) =>
-    [...new Set([place.name, ...place.alternateNames].map(createSearchKey))].map((key) => ({
-      key,
-      place,
-    })),
-  );
-  const placesByKey = groupByKey(namedPlaces, ({ key }) => key);
-
-  return ({ label, municipality = label, canton }) =>
-    [...listNameKeys(label), ...listNameKeys(municipality)]
-      .map((key) => (placesByKey.get(key) ?? []).map(({ place }) => place))
-      .map((matches) => matches.filter(({ region }) => canton === undefined || region === canton))
+  const placesByKey = groupPlacesByName(places, createSearchKey);
+  return (record) =>
+    listRecordNames(record)
+      .flatMap(listNameKeys)
+      .map((key) => placesByKey.get(key) ?? [])
+      .map((matches) => matches.filter(({ region }) => region === (record.canton ?? region)))
       .find((matches) => matches.length > 0) ?? [];
 }
 
@@ -50,22 +50,31 @@ function copyNeighbourPosition(
   return { ...record, coordinates, method: 'neighbouring code' };
 }
 
+function fillMissingPositions(
+  records: PostalRecord[],
+  locatedRecords: LocatedRecord[],
+): LocatedRecord[] {
+  const locatedByCode = new Map(locatedRecords.map((record) => [record.code, record]));
+  return records.map(
+    (record) => locatedByCode.get(record.code) ?? copyNeighbourPosition(record, locatedRecords),
+  );
+}
+
 /** Repeats until stable, because each discarded position changes the neighbours of others. */
 function completeTable(
   country: PostalCountry,
   records: PostalRecord[],
   locatedRecords: LocatedRecord[],
 ): LocatedRecord[] {
-  const locatedByCode = new Map(locatedRecords.map((record) => [record.code, record]));
-  const table = records.map(
-    (record) => locatedByCode.get(record.code) ?? copyNeighbourPosition(record, locatedRecords),
-  );
-  const validRecords = locatedRecords.filter(
-    (record) => !findPositionFault(country, record, listNeighbours(table, record.code)),
-  );
-  return validRecords.length === locatedRecords.length
-    ? table
-    : completeTable(country, records, validRecords);
+  let validRecords = locatedRecords;
+  while (true) {
+    const table = fillMissingPositions(records, validRecords);
+    const remainingRecords = validRecords.filter(
+      (record) => !findPositionViolation(country, record, listNeighbours(table, record.code)),
+    );
+    if (remainingRecords.length === validRecords.length) return table;
+    validRecords = remainingRecords;
+  }
 }
 
 /**
@@ -91,7 +100,7 @@ export function locateRecords(
     const getDistanceKm = (place: Coordinates): number =>
       calculateNeighbourDistanceKm(place, neighbours);
     const isValid = (coordinates: Coordinates): boolean =>
-      !findPositionFault(country, { code: record.code, coordinates }, neighbours);
+      !findPositionViolation(country, { code: record.code, coordinates }, neighbours);
 
     if (record.coordinates && isValid(record.coordinates)) {
       return { ...record, coordinates: record.coordinates, method: 'source coordinates' };

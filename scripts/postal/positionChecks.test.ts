@@ -1,31 +1,29 @@
-import { placeTables } from '@/services/device/placeTables';
+import { postalTables } from '@test/bundledPostalLookup';
 
-import { listPositionFaults } from './positionChecks';
+import { listPositionViolations } from './positionChecks';
 
-const { postalTables } = placeTables;
-
-function listTableFaults(country, table) {
+function listTableViolations(country, table) {
   const positions = Object.keys(table)
     .sort()
     .map((code) => ({
       code,
       coordinates: { latitude: table[code].lat, longitude: table[code].lon },
     }));
-  return listPositionFaults(country, positions);
+  return listPositionViolations(country, positions);
 }
 
 test.each(Object.keys(postalTables))(
   'every point of %s lies in its country and near its neighbouring codes',
   (country) => {
-    expect(listTableFaults(country, postalTables[country])).toEqual([]);
+    expect(listTableViolations(country, postalTables[country])).toEqual([]);
   },
 );
 
 test.each([
   ['abroad', { lat: 48.15, lon: 17.11 }, /^AT 1010 lies in SK$/],
   ['far from its neighbours', { lat: 47.26, lon: 11.39 }, /^AT 1010 is 38\d km from/],
-])('listPositionFaults reports a point that is %s', (_, entry, expectedFault) => {
-  expect(listTableFaults('AT', { ...postalTables.AT, 1010: entry })).toEqual([
-    expect.stringMatching(expectedFault),
+])('listPositionViolations reports a point that is %s', (_, entry, expectedViolation) => {
+  expect(listTableViolations('AT', { ...postalTables.AT, 1010: entry })).toEqual([
+    expect.stringMatching(expectedViolation),
   ]);
 });

@@ -35,7 +35,7 @@ export function calculateNeighbourDistanceKm(
   return distancesKm.sort((left, right) => left - right)[1] ?? Infinity;
 }
 
-export function findPositionFault(
+export function findPositionViolation(
   country: PostalCountry,
   { code, coordinates }: CodePosition,
   neighbours: Coordinates[],
@@ -49,16 +49,16 @@ export function findPositionFault(
     : null;
 }
 
-export function listPositionFaults(
+export function listPositionViolations(
   country: PostalCountry,
   sortedPositions: CodePosition[],
 ): string[] {
   return sortedPositions.flatMap(({ code, coordinates }) => {
-    const fault = findPositionFault(
+    const violation = findPositionViolation(
       country,
       { code, coordinates },
       listNeighbours(sortedPositions, code),
     );
-    return fault ? [`${country} ${code} ${fault}`] : [];
+    return violation ? [`${country} ${code} ${violation}`] : [];
   });
 }

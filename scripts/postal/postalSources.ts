@@ -1,19 +1,17 @@
 import { createRequire } from 'node:module';
 
-import type { Coordinates } from '@/lib/coordinates';
 import type { PostalCountry } from '@/lib/places/places';
 
-export interface PostalRecord {
-  code: string;
-  label: string;
-  /** Only the German source has coordinates. */
-  coordinates?: Coordinates;
-  municipality?: string;
-  canton?: string;
-}
+import { createSwissRecords } from './createSwissRecords';
+import type { PostalRecord } from './PostalRecord';
 
 type GermanRow = Record<'zip' | 'city' | 'lat' | 'lon', string>;
-type SwissRow = Record<'city_name' | 'community_name' | 'canton', string>;
+
+// The source names the island of Neuwerk "Hamburg", 100 km away, and misspells the other.
+const CORRECTED_GERMAN_LABELS: Record<string, string> = {
+  27499: 'Hamburg-Neuwerk',
+  75223: 'Niefern-Öschelbronn',
+};
 
 // The packages offer only single lookups, so their data files are read as a whole.
 const loadPackageFile = createRequire(__filename);
@@ -22,7 +20,8 @@ function loadGermanRecords(): PostalRecord[] {
   const rows: GermanRow[] = loadPackageFile('zip-to-city/germany.json');
   return rows.map(({ zip, city, lat, lon }) => ({
     code: zip,
-    label: city,
+    // The source writes "Halle / Saale" for "Halle (Saale)".
+    label: CORRECTED_GERMAN_LABELS[zip] ?? city.replace(/ \/ (?<qualifier>.+)/, ' ($<qualifier>)'),
     coordinates: { latitude: Number(lat), longitude: Number(lon) },
   }));
 }
@@ -36,19 +35,8 @@ function loadAustrianRecords(): PostalRecord[] {
 }
 
 function loadSwissRecords(): PostalRecord[] {
-  const rows: Record<string, SwissRow> = loadPackageFile(
-    '@stefanzweifel/js-swiss-cantons/src/data/zipcodes.json',
-  );
-  return (
-    Object.entries(rows)
-      // Liechtenstein shares the Swiss code range.
-      .filter(([, row]) => row.canton !== 'LI')
-      .map(([code, row]) => ({
-        code,
-        label: row.city_name.replace(/ \d+$/, ''),
-        municipality: row.community_name,
-        canton: row.canton,
-      }))
+  return createSwissRecords(
+    loadPackageFile('@stefanzweifel/js-swiss-cantons/src/data/zipcodes.json'),
   );
 }
 

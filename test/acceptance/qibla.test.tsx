@@ -24,7 +24,7 @@ test('acceptance check 7, Qibla reference: 52.52, 13.405 gives 137° and 4,130 k
 test('acceptance check 8, postal fallback: 10115 resolves and shows the bearing', async () => {
   await searchWithoutPermission('10115');
 
-  expect(screen.getByText('10115 Berlin')).toBeVisible();
+  expect(screen.getByText('10115 Berlin, Germany')).toBeVisible();
   expect(screen.getByText('137°')).toBeVisible();
 });
 

@@ -69,7 +69,7 @@ test('a postal code resolves through the bundled table', async ({ page }) => {
   await page.getByRole('textbox').fill(' ٠١٠٦٧ ');
   await page.keyboard.press('Enter');
 
-  await expect(page.getByText('01067 Dresden')).toBeVisible();
+  await expect(page.getByText('01067 Dresden, Germany')).toBeVisible();
 });
 
 test('no screen sends a request to another host or logs an error', async ({ page, baseURL }) => {

@@ -7,31 +7,43 @@ import { IconButton } from '@/components/IconButton';
 import { LinkItem } from '@/components/LinkItem';
 import { Surface } from '@/components/Surface';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { type Place, POSTAL_COUNTRIES } from '@/lib/places/places';
+import { formatPlace, type Place, POSTAL_COUNTRIES } from '@/lib/places/places';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { FONT_FAMILY } from '@/theme/typography';
 import { usePalette } from '@/theme/usePalette';
 
+import { useAndroidKeyboardHeight } from './useAndroidKeyboardHeight';
 import { usePlaceSearch } from './usePlaceSearch';
 
 const MAX_QUERY_LENGTH = 80;
 
 interface Props {
-  onSelect: (place: Place) => void;
+  /** label names the place and its country in the current language. */
+  onSelect: (place: Place, label: string) => void;
 }
 
 export function PlaceSearchForm({ onSelect }: Props): ReactNode {
   const palette = usePalette();
   const { t, language, textDirection, isolateText, joinCaption } = useLocalizer();
-  const { text, country, suggestions, errorMessage, changeFields, submitSearch } =
-    usePlaceSearch(onSelect);
+  const keyboardHeight = useAndroidKeyboardHeight();
+
+  function selectPlace(place: Place): void {
+    const label = t('search.placeLabel', {
+      place: formatPlace(place),
+      country: place.countryName[language],
+    });
+    onSelect(place, label);
+  }
+
+  const { text, country, suggestions, feedback, changeFields, submitSearch } =
+    usePlaceSearch(selectPlace);
   const inputColors = {
     color: palette.text,
-    borderColor: errorMessage ? palette.danger : palette.outline,
+    borderColor: feedback?.isError ? palette.danger : palette.outline,
   };
 
   return (
-    <Surface style={styles.form}>
+    <Surface style={[styles.form, suggestions.length > 0 && { marginBottom: keyboardHeight }]}>
       <AppText variant="label">{t('search.field')}</AppText>
       <View style={styles.inputRow}>
         <TextInput
@@ -47,19 +59,19 @@ export function PlaceSearchForm({ onSelect }: Props): ReactNode {
         />
         <IconButton icon="search-outline" label={t('search.submit')} onPress={submitSearch} />
       </View>
-      {errorMessage !== null && (
-        <AppText role="alert" color="danger">
-          {errorMessage}
+      {feedback && (
+        <AppText role="alert" color={feedback.isError ? 'danger' : 'secondaryText'}>
+          {feedback.message}
         </AppText>
       )}
       <View>
         {suggestions.map((place) => (
           <LinkItem
-            key={`${place.name} ${place.latitude} ${place.longitude}`}
+            key={`${formatPlace(place)} ${place.latitude} ${place.longitude}`}
             icon="location-outline"
             label={isolateText(place.name)}
             subtitle={joinCaption([place.postalCode, place.countryName?.[language]])}
-            onPress={() => onSelect(place)}
+            onPress={() => selectPlace(place)}
           />
         ))}
       </View>

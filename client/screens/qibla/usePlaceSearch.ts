@@ -1,24 +1,32 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
+import { parsePlaceQuery } from '@/lib/places/parsePlaceQuery';
 import {
-  parsePlaceQuery,
+  findSingleExactMatch,
   type Place,
   POSTAL_CODE_LENGTHS,
   type PostalCountry,
 } from '@/lib/places/places';
-import { findUnambiguousTown } from '@/lib/places/townIndex';
+
+import { findPlaces } from './findPlaces';
 
 interface SearchFields {
   text: string;
   country: PostalCountry;
 }
 
+/** Why a submitted search selected no place. */
+interface SearchFeedback {
+  message: string;
+  isError: boolean;
+}
+
 interface PlaceSearch extends SearchFields {
   suggestions: Place[];
-  errorMessage: string | null;
+  feedback: SearchFeedback | null;
   changeFields: (fields: Partial<SearchFields>) => void;
   submitSearch: () => Promise<void>;
 }
@@ -27,47 +35,50 @@ export function usePlaceSearch(onSelect: (place: Place) => void): PlaceSearch {
   const { postalLookup } = useRuntime().services;
   const { t } = useLocalizer();
   const [fields, setFields] = useState<SearchFields>({ text: '', country: 'DE' });
-  const [towns, setTowns] = useState<Place[]>([]);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const query = parsePlaceQuery(fields.text, fields.country);
-  const townName = query.kind === 'townName' ? query.text : '';
+  const [suggestions, setSuggestions] = useState<Place[]>([]);
+  const [feedback, setFeedback] = useState<SearchFeedback | null>(null);
 
   useEffect(() => {
-    if (townName !== '') void postalLookup.findTowns(townName).then(setTowns);
-  }, [postalLookup, townName]);
-
-  function showError(message: string): void {
-    setErrorMessage(message);
-    AccessibilityInfo.announceForAccessibility(message);
-  }
+    // A search that loads a table can resolve after a later search.
+    let isLatestSearch = true;
+    void findPlaces(postalLookup, parsePlaceQuery(fields.text), fields.country).then((matches) => {
+      if (isLatestSearch) setSuggestions(matches.map(({ place }) => place));
+    });
+    return () => {
+      isLatestSearch = false;
+    };
+  }, [postalLookup, fields]);
 
   function changeFields(changes: Partial<SearchFields>): void {
-    setFields({ ...fields, ...changes });
-    setErrorMessage(null);
+    const { text, country } = { ...fields, ...changes };
+    setFields({ text, country: parsePlaceQuery(text).prefixCountry ?? country });
+    setFeedback(null);
+  }
+
+  function getErrorMessage(): string {
+    const { postalCode, name } = parsePlaceQuery(fields.text);
+    const length = POSTAL_CODE_LENGTHS[fields.country];
+    if (name !== '' || postalCode.length === length) return t('search.notFound');
+    return postalCode === '' ? t('search.emptyField') : t('search.invalidCode', { length });
+  }
+
+  function showFeedback(newFeedback: SearchFeedback): void {
+    setFeedback(newFeedback);
+    AccessibilityInfo.announceForAccessibility(newFeedback.message);
   }
 
   async function submitSearch(): Promise<void> {
-    if (query.kind === 'invalidPostalCode') {
-      showError(t('search.invalidCode', { length: POSTAL_CODE_LENGTHS[fields.country] }));
-    } else if (query.kind === 'postalCode') {
-      const place = await postalLookup.findPostalCode(fields.country, query.text);
-      if (place) onSelect(place);
-      else showError(t('search.notFound'));
+    const matches = await findPlaces(postalLookup, parsePlaceQuery(fields.text), fields.country);
+    const place = findSingleExactMatch(matches);
+    if (place) {
+      onSelect(place);
+    } else if (matches.length > 0) {
+      Keyboard.dismiss();
+      showFeedback({ message: t('search.chooseSuggestion'), isError: false });
     } else {
-      const matches = await postalLookup.findTowns(townName);
-      const town = findUnambiguousTown(matches, townName);
-      if (town) onSelect(town);
-      else if (matches.length === 0) {
-        showError(t(townName === '' ? 'location.failureMessage' : 'search.notFound'));
-      }
+      showFeedback({ message: getErrorMessage(), isError: true });
     }
   }
 
-  return {
-    ...fields,
-    suggestions: townName === '' ? [] : towns,
-    errorMessage,
-    changeFields,
-    submitSearch,
-  };
+  return { ...fields, suggestions, feedback, changeFields, submitSearch };
 }

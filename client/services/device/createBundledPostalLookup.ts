@@ -1,29 +1,34 @@
-import { createPostalPlace, type PlaceTables } from '@/lib/places/places';
-import {
-  createTownIndex,
-  findNearestTown,
-  findTowns,
-  type TownIndex,
-} from '@/lib/places/townIndex';
+import { findNearestTown } from '@/lib/places/findNearestTown';
+import { findTowns } from '@/lib/places/findTowns';
+import { createTownIndex, type TownIndex } from '@/lib/places/townIndex';
+import { getCountryName } from '@/lib/places/townTable';
 import type { PostalLookup } from '@/services/PostalLookup';
 
-async function loadTables(): Promise<PlaceTables> {
-  return (await import('./placeTables')).placeTables;
-}
+import { placeTables } from './placeTables';
 
-/** The tables are loaded on first use, and indexed on the first search by name. */
-export function createBundledPostalLookup(): PostalLookup {
+/** The towns are indexed on the first search by name. */
+export function createBundledPostalLookup({
+  loadPostalTable,
+  loadTownTable,
+} = placeTables): PostalLookup {
   let townIndex: Promise<TownIndex> | undefined;
 
   return {
     async findPostalCode(country, postalCode) {
-      const entry = (await loadTables()).postalTables[country][postalCode];
-      return entry ? createPostalPlace(postalCode, entry) : null;
+      const entry = (await loadPostalTable(country))[postalCode];
+      if (!entry) return null;
+      return {
+        name: entry.label,
+        countryName: getCountryName(await loadTownTable(), country),
+        postalCode,
+        latitude: entry.lat,
+        longitude: entry.lon,
+      };
     },
     async findTowns(query) {
-      townIndex ??= loadTables().then(createTownIndex);
+      townIndex ??= loadTownTable().then(createTownIndex);
       return findTowns(await townIndex, query);
     },
-    findNearestTown: async (coordinates) => findNearestTown(await loadTables(), coordinates),
+    findNearestTown: async (coordinates) => findNearestTown(await loadTownTable(), coordinates),
   };
 }
