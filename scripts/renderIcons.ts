@@ -1,50 +1,57 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
-import { Resvg } from '@resvg/resvg-js';
+import { Command, InvalidArgumentError } from 'commander';
 
-import { PALETTES } from '@/theme/palettes';
+import { InputError } from '@/lib/InputError';
 
-interface IconVariant {
-  fileName: string;
-  sizePixels: number;
-  /** The height of the minaret as a percentage of the image. */
-  markPercent: number;
-  color: string;
-  hasBackground?: boolean;
+import { listIcons } from './icons/listIcons';
+import { loadLogo } from './icons/loadLogo';
+import { measureLogo } from './icons/measureLogo';
+import { renderIcon } from './icons/renderIcon';
+import { runCommand } from './support/command';
+import { saveFile } from './support/files';
+
+interface Options {
+  background?: string;
+  outputDirectory: string;
 }
 
-const { gold, onGreen: white, header, headerEnd } = PALETTES.light;
+const MIN_SHARP_RESOLUTION_PIXELS = 512;
 
-// Android's launcher masks keep only the central 61% of an adaptive icon.
-const VARIANTS: IconVariant[] = [
-  { fileName: 'icon.png', sizePixels: 1024, markPercent: 74, color: gold, hasBackground: true },
-  { fileName: 'logo.png', sizePixels: 192, markPercent: 70, color: gold, hasBackground: true },
-  { fileName: 'adaptive-icon.png', sizePixels: 1024, markPercent: 52, color: gold },
-  { fileName: 'monochrome-icon.png', sizePixels: 1024, markPercent: 52, color: white },
-  { fileName: 'splash-icon.png', sizePixels: 1024, markPercent: 90, color: gold },
-  { fileName: 'notification-icon.png', sizePixels: 96, markPercent: 94, color: white },
-];
-
-const BACKGROUND = `
-  <linearGradient id="green" x2="0" y2="1">
-    <stop stop-color="${headerEnd}" /><stop offset="1" stop-color="${header}" />
-  </linearGradient>
-  <rect width="100" height="100" fill="url(#green)" />`;
-
-function renderIcon(
-  markSvg: string,
-  { sizePixels, markPercent, color, hasBackground }: IconVariant,
-): Buffer {
-  const margin = (100 - markPercent) / 2;
-  const svg = `
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" color="${color}">
-      ${hasBackground ? BACKGROUND : ''}
-      <g transform="translate(${margin} ${margin}) scale(${markPercent / 100})">${markSvg}</g>
-    </svg>`;
-  return new Resvg(svg, { fitTo: { mode: 'width', value: sizePixels } }).render().asPng();
+function parseColorOption(text: string): string {
+  if (!/^#?[\da-f]{6}$/i.test(text)) {
+    throw new InvalidArgumentError('Expected a color such as FFFFFF.');
+  }
+  return `#${text.replace('#', '')}`;
 }
 
-const minaretSvg = readFileSync('assets/minaret.svg', 'utf8');
-for (const variant of VARIANTS) {
-  writeFileSync(`assets/${variant.fileName}`, renderIcon(minaretSvg, variant));
+function renderIcons(logoPath: string, { background, outputDirectory }: Options): void {
+  const { fragment, resolutionPixels } = loadLogo(logoPath);
+  const metrics = measureLogo(fragment);
+  if (!metrics) throw new InputError(`${logoPath}: the image is empty or damaged`);
+
+  const backgroundColor = background ?? metrics.backgroundColor;
+  for (const icon of listIcons(fragment, { ...metrics, backgroundColor })) {
+    const filePath = path.join(outputDirectory, icon.fileName);
+    saveFile(filePath, renderIcon(icon));
+    console.log(`Wrote ${filePath}`);
+  }
+  if (resolutionPixels < MIN_SHARP_RESOLUTION_PIXELS) {
+    console.log(
+      `Warning: ${logoPath} has only ${resolutionPixels} pixels on its longer side, so the icons are blurred. Use an SVG or a larger PNG.`,
+    );
+  }
 }
+
+runCommand(
+  new Command('npm run icons:render --')
+    .description("Renders the app's icons, its splash image and the logo in More.")
+    .argument('[logo]', 'an SVG or PNG file', 'assets/minaret.svg')
+    .option(
+      '--background <color>',
+      'the hexadecimal color behind a transparent logo',
+      parseColorOption,
+    )
+    .option('--output-directory <directory>', 'an existing directory for the images', 'assets')
+    .action(renderIcons),
+);

@@ -62,7 +62,7 @@ export function loadJsonFile(filePath: string): unknown {
 }
 
 /** Replaces the file atomically, so a failed write leaves the previous content. */
-export function saveFile(filePath: string, content: string): void {
+export function saveFile(filePath: string, content: string | Buffer): void {
   const temporaryPath = `${filePath}.tmp`;
   try {
     writeFileSync(temporaryPath, content);
