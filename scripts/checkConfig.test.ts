@@ -13,7 +13,9 @@ test('config:check exits 0 for a valid config', () => {
 test('config:check names the town at the coordinates, whatever city says', () => {
   const { stdout } = runStaffCommand('checkConfig', createConfigDirectory({ city: 'Köln' }));
 
-  expect(stdout).toContain('The town nearest to latitude 52.52, longitude 13.405 is Berlin');
+  expect(stdout).toContain(
+    'The town nearest to latitude 52.52, longitude 13.405 is Berlin, Germany',
+  );
 });
 
 test('config:check exits 1 with only the message for an invalid field', () => {

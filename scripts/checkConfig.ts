@@ -19,7 +19,7 @@ interface Options extends CommonOptions {
 async function checkConfig(options: Options): Promise<void> {
   const config = loadConfig(options.configDirectory);
   const nearestTown = await createBundledPostalLookup().findNearestTown(config);
-  console.log(createConfigReport(config, getCurrentDate(config), nearestTown?.name).join('\n'));
+  console.log(createConfigReport(config, getCurrentDate(config), nearestTown).join('\n'));
 
   if (options.release) {
     const appIdentity = loadAppIdentity(options.appFile);

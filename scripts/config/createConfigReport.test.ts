@@ -2,10 +2,10 @@ import { createTestConfig, TIMETABLE_DAY } from '@test/createTestConfig';
 
 import { createConfigReport } from './createConfigReport';
 
+const TOWN = { name: 'Berlin', countryName: { en: 'Germany' } };
+
 function createReport(overrides, timetable = {}) {
-  return createConfigReport(createTestConfig(overrides, timetable), '2027-01-01', 'Berlin').join(
-    '\n',
-  );
+  return createConfigReport(createTestConfig(overrides, timetable), '2027-01-01', TOWN).join('\n');
 }
 
 test.each([
@@ -80,7 +80,7 @@ test.each([
 });
 
 test('createConfigReport warns if no town is near the coordinates', () => {
-  expect(createConfigReport(createTestConfig(), '2027-01-01', undefined).join()).toContain(
+  expect(createConfigReport(createTestConfig(), '2027-01-01', null).join()).toContain(
     'Warning: no known town is near latitude 52.52, longitude 13.405',
   );
 });

@@ -1,5 +1,6 @@
 import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import { formatHijriMonth } from '@/lib/hijri/monthStarts';
+import type { Place } from '@/lib/places/places';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
 import { addDays, convertFromEpochDay, type IsoDate, listDates } from '@/lib/time/isoDate';
 
@@ -28,7 +29,7 @@ function listShiftedMonthNotes({ monthStartOverrides, hijriMonthStarts }: Mosque
 export function createConfigReport(
   config: MosqueConfig,
   today: IsoDate,
-  nearestTownName: string | undefined,
+  nearestTown: Place | null,
 ): string[] {
   const { timezone } = config;
   const range = { first: today, last: addDays(today, CHECKED_DAY_COUNT) };
@@ -49,7 +50,7 @@ export function createConfigReport(
     "On Fridays members see the Juma times in place of Dhuhr's iqama.",
     '',
     ...formatComparisonDays(config, days),
-    ...listLocationNotes(config, nearestTownName),
+    ...listLocationNotes(config, nearestTown),
     ...listTimetableNotes(config, today),
     ...listShiftedMonthNotes(config),
     ...listJumaWarnings(days, timezone),
