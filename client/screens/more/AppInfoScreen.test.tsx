@@ -13,7 +13,7 @@ async function renderAbout(configOverrides = {}, timetable = {}) {
 test.each([
   'Version 1.2.3',
   /Method: Muslim World League/,
-  'Responsible for this app: Test Mosque, Teststraße 1, 10178 Berlin, info@example.org',
+  'Responsible for this app: Test Mosque Teststraße 1, 10178 Berlin info@example.org',
   /no accounts, ads or analytics/,
   /GeoNames/,
 ])('About shows %s', async (expectedText) => {

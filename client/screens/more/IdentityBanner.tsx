@@ -24,6 +24,6 @@ export function IdentityBanner({ title, subtitle }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', paddingVertical: SPACING.xs },
+  banner: { alignItems: 'center', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   logo: { width: 64, height: 64, marginBottom: SPACING.sm, borderRadius: RADIUS.round },
 });
