@@ -1,9 +1,9 @@
-import { createFeed } from '@test/createFeed';
+import { createFeed, RAMADAN_FEED } from '@test/createFeed';
 import { createConfigDirectory, runStaffCommand } from '@test/staffCommands';
 
-import { formatFeedFailure } from './events/eventFormats';
+import { formatDroppedRecords, formatEventLine, formatFeedFailure } from './events/eventFormats';
 
-function printFeed(feedText) {
+function printFeed(feedText, ...options) {
   const directory = createConfigDirectory({}, { 'feed.ics': feedText });
   return runStaffCommand(
     'printEvents',
@@ -12,6 +12,7 @@ function printFeed(feedText) {
     `${directory}/feed.ics`,
     '--now',
     '2027-01-07',
+    ...options,
   );
 }
 
@@ -39,4 +40,42 @@ test('status 404 is explained as a calendar that is not public', () => {
   expect(formatFeedFailure({ status: 'httpError', statusCode: 404 })).toContain(
     'the calendar is not public',
   );
+});
+
+test('events:print ends a capped list by saying that more events follow', () => {
+  expect(printFeed(RAMADAN_FEED).stdout.split('\n').slice(100)).toEqual([
+    'More events follow: members see only the first 100 of the next 90 days.',
+  ]);
+});
+
+test('events:print --json reports a capped list on stderr, so that stdout stays JSON', () => {
+  const { stdout, stderr } = printFeed(RAMADAN_FEED, '--json');
+
+  expect(JSON.parse(stdout)).toHaveLength(100);
+  expect(stderr).toContain('More events follow');
+});
+
+test('formatEventLine gives both days of a multi-day event with their times', () => {
+  const event = {
+    title: 'Retreat',
+    start: '2027-01-08T17:00Z',
+    end: '2027-01-10T13:00Z',
+    allDay: false,
+  };
+
+  expect(formatEventLine(event, 'Europe/Berlin')).toBe(
+    '2027-01-08  18:00 – 2027-01-10 14:00  Retreat',
+  );
+});
+
+test('formatDroppedRecords shortens a title to 200 characters', () => {
+  expect(
+    formatDroppedRecords([{ uid: 'a', title: 'x'.repeat(201), reason: 'DTSTART is missing' }]),
+  ).toEqual([`Dropped "${'x'.repeat(199)}…" (UID "a"): DTSTART is missing`]);
+});
+
+test('formatDroppedRecords lists 200 records and then their total', () => {
+  const records = Array(250).fill({ uid: 'a', title: 'Trip', reason: 'DTSTART is missing' });
+
+  expect(formatDroppedRecords(records).slice(200)).toEqual(['Dropped 250 records in total']);
 });

@@ -7,7 +7,12 @@ import { convertFromWallTime } from '@/lib/time/timezone';
 import { createCalendarFeedSource, MAX_FEED_BYTES } from '@/services/createCalendarFeedSource';
 import type { EventsResult } from '@/services/EventsSource';
 
-import { formatDroppedRecord, formatEventLine, formatFeedFailure } from './events/eventFormats';
+import {
+  formatDroppedRecords,
+  formatEventLine,
+  formatFeedFailure,
+  MORE_EVENTS_MESSAGE,
+} from './events/eventFormats';
 import { type CommonOptions, createStaffCommand, runCommand } from './support/command';
 import { loadFile } from './support/files';
 import { loadConfig } from './support/loadConfig';
@@ -50,13 +55,16 @@ async function printEvents(options: Options): Promise<void> {
     throw new InputError(`${source}: ${formatFeedFailure(result)}`);
   }
 
-  result.droppedRecords.forEach((record) => console.error(formatDroppedRecord(record)));
+  formatDroppedRecords(result.droppedRecords).forEach((line) => console.error(line));
+  if (options.json) {
+    console.log(JSON.stringify(result.events, null, 2));
+    if (result.hasMoreEvents) console.error(MORE_EVENTS_MESSAGE);
+    return;
+  }
+
   const lines = result.events.map((event) => formatEventLine(event, config.timezone));
-  console.log(
-    options.json
-      ? JSON.stringify(result.events, null, 2)
-      : lines.join('\n') || 'No upcoming events',
-  );
+  if (result.hasMoreEvents) lines.push(MORE_EVENTS_MESSAGE);
+  console.log(lines.join('\n') || 'No upcoming events');
 }
 
 runCommand(

@@ -1,4 +1,5 @@
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { LECTURE, YOUTH_CAMP } from '@test/fakes/FakeEventsSource';
 import { flushPromises, launchRuntime } from '@test/launchRuntime';
 
 test('each launch makes one request, also with a fresh cache', async () => {
@@ -38,13 +39,22 @@ test('concurrent refreshes share one request', async () => {
   expect(services.eventsSource.requestCount).toBe(1);
 });
 
-test('an error thrown by the source ends the refresh and keeps the cache', async () => {
+async function refreshWithThrowingSource() {
   const services = createFakeServices();
-  const { eventFeed, stores } = await launchRuntime(services);
+  const runtime = await launchRuntime(services);
   jest.spyOn(services.eventsSource, 'fetchEvents').mockRejectedValue(new Error('Injected failure'));
+  await runtime.eventFeed.refreshEvents();
+  return runtime;
+}
 
-  await eventFeed.refreshEvents();
+test('an error thrown by the source ends the refresh as "unexpectedError"', async () => {
+  const { eventFeed } = await refreshWithThrowingSource();
 
-  expect(eventFeed.status.getState().isRefreshing).toBe(false);
-  expect(stores.eventCache.getState().data.events).toEqual(services.eventsSource.events);
+  expect(eventFeed.status.getState()).toEqual({ isRefreshing: false, failure: 'unexpectedError' });
+});
+
+test('an error thrown by the source keeps the cache', async () => {
+  const { stores } = await refreshWithThrowingSource();
+
+  expect(stores.eventCache.getState().data.events).toEqual([LECTURE, YOUTH_CAMP]);
 });

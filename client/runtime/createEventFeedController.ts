@@ -10,7 +10,7 @@ import type { RuntimeDependencies } from './RuntimeDependencies';
 export interface EventFeedStatus {
   isRefreshing: boolean;
   /** The outcome of the last refresh, if it failed. */
-  failure: EventsFailure['status'] | null;
+  failure: EventsFailure['status'] | 'unexpectedError' | null;
 }
 
 export interface EventFeedController {
@@ -33,9 +33,10 @@ export function createEventFeedController({
     // An unexpected error must not leave the screen loading.
     const result = await eventsSource
       .fetchEvents(clock.getNow())
-      .catch((): EventsFailure => ({ status: 'notCalendar' }));
+      .catch(() => ({ status: 'unexpectedError' }) as const);
     if (result.status === 'loaded') {
-      const cache = { events: result.events, fetchedAt: clock.getNow().toISOString() };
+      const { events, hasMoreEvents } = result;
+      const cache = { events, hasMoreEvents, fetchedAt: clock.getNow().toISOString() };
       void eventCache.updateData(() => cache);
     }
     status.setState({

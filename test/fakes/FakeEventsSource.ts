@@ -21,6 +21,7 @@ export const YOUTH_CAMP: CalendarEvent = {
 
 export class FakeEventsSource implements EventsSource {
   events = [LECTURE, YOUTH_CAMP];
+  hasMoreEvents = false;
   isOffline = false;
   requestCount = 0;
 
@@ -28,6 +29,11 @@ export class FakeEventsSource implements EventsSource {
     this.requestCount += 1;
     return this.isOffline
       ? { status: 'unreachable' }
-      : { status: 'loaded', events: this.events, droppedRecords: [] };
+      : {
+          status: 'loaded',
+          events: this.events,
+          hasMoreEvents: this.hasMoreEvents,
+          droppedRecords: [],
+        };
   }
 }

@@ -1,6 +1,7 @@
 import { groupByKey } from '@/lib/collections';
+import { DAY_MS } from '@/lib/time/durations';
 import { addDays, type DateRange, isInRange, type IsoDate } from '@/lib/time/isoDate';
-import { createZonedInstant, getZonedDate } from '@/lib/time/timezone';
+import { convertToWallTime, createZonedInstant, getZonedDate } from '@/lib/time/timezone';
 
 export interface CalendarEvent {
   /** The UID plus the occurrence's original start. */
@@ -15,8 +16,16 @@ export interface CalendarEvent {
   allDay: boolean;
 }
 
-export interface EventCache {
+export const MAX_EVENT_COUNT = 100;
+
+export interface EventList {
+  /** Sorted by start. */
   events: CalendarEvent[];
+  /** True if MAX_EVENT_COUNT cut off later events. */
+  hasMoreEvents: boolean;
+}
+
+export interface EventCache extends EventList {
   /** An ISO datetime. */
   fetchedAt: string;
 }
@@ -46,6 +55,15 @@ export function getEventDates({ start, end, allDay }: CalendarEvent, timezone: s
     first: getZonedDate(new Date(start), timezone),
     last: getZonedDate(lastInstant, timezone),
   };
+}
+
+/** True if a timed event's end would be misread without its own date. */
+export function needsEndDate(event: CalendarEvent, timezone: string): boolean {
+  if (event.allDay) return false;
+  const { first, last } = getEventDates(event, timezone);
+  const getWallTimeMs = (text: string): number => convertToWallTime(Date.parse(text), timezone);
+  const lastsWholeDay = getWallTimeMs(event.end) - getWallTimeMs(event.start) === DAY_MS;
+  return first !== last || lastsWholeDay;
 }
 
 export function listUpcomingEvents(

@@ -1,67 +1,65 @@
 import { Parser } from 'htmlparser2';
 
-const BLOCK_TAGS =
-  'article aside blockquote center dd div dl dt figure footer h1 h2 h3 h4 h5 h6 header hr li main nav ol p pre section table tr ul'.split(
-    ' ',
-  );
-const HIDDEN_TAGS = ['script', 'style', 'title'];
-const OTHER_TAGS =
-  'a abbr b big body br button caption cite code col colgroup del em figcaption font head html html-blob i iframe img ins label link mark meta o:p q s small span strike strong sub sup tbody td tfoot th thead tt u wbr'.split(
-    ' ',
-  );
+import { MAX_URL_LENGTH } from './eventLinks';
+import { sanitizeHtml } from './sanitizeHtml';
 
-// Text such as <name@example.org> or "?a=1&copy=2" is escaped, so that it is not read as markup.
-const TAG_NAMES = [...BLOCK_TAGS, ...HIDDEN_TAGS, ...OTHER_TAGS].join('|');
-const LITERAL_BRACKET_PATTERN = new RegExp(
-  `<(?!!--|!doctype|/?(?:${TAG_NAMES})(?:[\\s/][^<>]*)?>)`,
-  'gi',
-);
-const LITERAL_AMPERSAND_PATTERN = /&(?!#?\w+;)/g;
+const BLOCK_TAGS =
+  'address article aside blockquote center dd details div dl dt figcaption figure footer h1 h2 h3 h4 h5 h6 header hr li main nav ol p pre section summary table tr ul'.split(
+    ' ',
+  );
+const CONVERTED_TAGS = [...BLOCK_TAGS, 'a', 'br', 'td', 'th'];
 const GOOGLE_REDIRECT_PREFIX = 'https://www.google.com/url?';
 
-function formatLinkSuffix(href: string, linkText: string): string {
-  const redirectQuery = href.startsWith(GOOGLE_REDIRECT_PREFIX)
-    ? href.slice(GOOGLE_REDIRECT_PREFIX.length)
-    : '';
-  const address = new URLSearchParams(redirectQuery).get('q') ?? href;
-  const bareAddress = address.replace(/^(https?:\/\/|mailto:|tel:)|\/$/g, '');
-  return linkText.includes(bareAddress) ? '' : ` (${address})`;
+function removeRedirect(href: string): string {
+  if (!href.startsWith(GOOGLE_REDIRECT_PREFIX)) return href;
+  return new URLSearchParams(href.slice(GOOGLE_REDIRECT_PREFIX.length)).get('q') ?? href;
+}
+
+/** An https address must appear with its scheme, by which findEventLinks detects it. */
+function formatLink(href: string, linkText: string): string {
+  const address = removeRedirect(href.trim());
+  const requiredText = address.replace(/^(?:http:\/\/|mailto:|tel:)|\/$/g, '');
+  if (address.length > MAX_URL_LENGTH || linkText.includes(requiredText)) return linkText;
+  return `${linkText} (${address})`;
 }
 
 /** Keeps line breaks, and appends a link's address unless its text already shows it. */
 export function convertHtmlToText(html: string): string {
-  let text = '';
-  let isHidden = false;
-  let link = { href: '', startIndex: 0 };
+  // Reading the end of a concatenated string would copy all of it each time.
+  const parts: string[] = [];
+  let openLink: { href: string; partIndex: number } | null = null;
 
   function endLine(): void {
-    if (!text.endsWith('\n')) text += '\n';
+    if (!parts.at(-1)?.endsWith('\n')) parts.push('\n');
+  }
+
+  function endLink(): void {
+    if (openLink) parts.push(formatLink(openLink.href, parts.splice(openLink.partIndex).join('')));
+    openLink = null;
   }
 
   const parser = new Parser({
     onopentag(name, { href = '' }) {
-      if (HIDDEN_TAGS.includes(name)) isHidden = true;
       if (BLOCK_TAGS.includes(name)) endLine();
-      if (name === 'br') text += '\n';
-      if (name === 'li') text += '• ';
-      if (name === 'a') link = { href, startIndex: text.length };
+      if (name === 'br') parts.push('\n');
+      if (name === 'li') parts.push('• ');
+      if (name === 'a') {
+        endLink();
+        openLink = { href, partIndex: parts.length };
+      }
     },
-    ontext(content) {
-      if (!isHidden) text += content;
-    },
+    ontext: (text) => parts.push(text),
     onclosetag(name) {
-      if (HIDDEN_TAGS.includes(name)) isHidden = false;
       if (BLOCK_TAGS.includes(name)) endLine();
-      if (name === 'td' || name === 'th') text += ' ';
-      if (name === 'a') text += formatLinkSuffix(link.href, text.slice(link.startIndex));
+      if (name === 'td' || name === 'th') parts.push(' ');
+      if (name === 'a') endLink();
     },
   });
-  parser.end(
-    html.replace(LITERAL_AMPERSAND_PATTERN, '&amp;').replace(LITERAL_BRACKET_PATTERN, '&lt;'),
-  );
+  parser.end(sanitizeHtml(html, CONVERTED_TAGS));
 
   // Google wraps the text of a list item in a paragraph.
-  return text
+  return parts
+    .join('')
     .replaceAll('• \n', '• ')
     .replace(/\n{3,}/g, '\n\n')
     .trim();

@@ -96,6 +96,59 @@ test.each([
   ]);
 });
 
+test.each(['CLASS:PRIVATE', 'SUMMARY:Busy'])(
+  'an override with %s removes its occurrence',
+  (line) => {
+    const override = [...SECOND_OCCURRENCE, 'DTSTART:20270322T170000Z', line];
+
+    expect(listStarts([...SERIES, THREE_WEEKS], override)).toEqual(['03-15T17:00', '03-29T16:00']);
+  },
+);
+
+test.each([
+  ['SUMMARY:Open class', ['Open class']],
+  ['SUMMARY:', []],
+])('a private series whose override has "%s" lists the titles %j', (line, expectedTitles) => {
+  const events = parseEvents(
+    [...SERIES, THREE_WEEKS, 'CLASS:PRIVATE'],
+    [...SECOND_OCCURRENCE, 'DTSTART:20270322T170000Z', line],
+  );
+
+  expect(events.map(({ title }) => title)).toEqual(expectedTitles);
+});
+
+test('an override takes the title of a series whose DTSTART and RDATE are past', () => {
+  const events = parseEvents(
+    ['UID:a', 'SUMMARY:Class', 'DTSTART:20260105T170000Z', 'RDATE:20260112T170000Z'],
+    ['UID:a', 'RECURRENCE-ID:20260112T170000Z', 'DTSTART:20270320T090000Z'],
+  );
+
+  expect(events).toMatchObject([{ title: 'Class' }]);
+});
+
+test('a date-only EXDATE excludes that day of a timed series', () => {
+  expect(listStarts([...SERIES, THREE_WEEKS, 'EXDATE;VALUE=DATE:20270322'])).toEqual([
+    '03-15T17:00',
+    '03-29T16:00',
+  ]);
+});
+
+test('an EXDATE in a timezone west of UTC excludes the first occurrence', () => {
+  expect(listStarts([...SERIES, 'EXDATE;TZID=Pacific/Honolulu:20270315T070000'])).toEqual([]);
+});
+
+test('an RDATE with a time adds a whole day to an all-day series', () => {
+  expect(
+    listStarts(['UID:a', 'SUMMARY:Camp', 'DTSTART;VALUE=DATE:20270315', 'RDATE:20270316T230000Z']),
+  ).toEqual(['03-15', '03-17']);
+});
+
+test('a series that starts in the year 1 is expanded', () => {
+  expect(
+    listStarts(['UID:a', 'SUMMARY:Day', 'DTSTART;VALUE=DATE:00010401', 'RRULE:FREQ=YEARLY']),
+  ).toEqual(['04-01']);
+});
+
 test('an override that moves a past occurrence into the window is listed without its series', () => {
   expect(
     listStarts([

@@ -1,12 +1,14 @@
+import { createStartMatcher } from './createStartMatcher';
 import { expandRecord, type FeedWindow, type OccurrenceTimes } from './expandRecord';
 import { type FeedRecord, findProperty, getText, InvalidRecordError } from './feedRecords';
-import { type FeedTime, parseFeedTime } from './feedTime';
+import { type FeedTime, formatFeedTime, parseFeedTime } from './feedTime';
+import { findDropReason, isPrivateRecord } from './findDropReason';
 
 export interface Occurrence extends OccurrenceTimes {
-  record: FeedRecord;
+  /** The UID plus the start before any override. */
+  id: string;
   title: string;
-  /** The start before an override moved the occurrence. */
-  originalStart: FeedTime;
+  record: FeedRecord;
 }
 
 export interface DroppedRecord {
@@ -15,12 +17,52 @@ export interface DroppedRecord {
   reason: string;
 }
 
+interface RecordResult {
+  title: string;
+  occurrences: Occurrence[];
+  /** The start that an override replaces. */
+  overriddenStart?: FeedTime;
+  dropReason?: string;
+}
+
 interface ExpandedSeries {
   occurrences: Occurrence[];
   droppedRecords: DroppedRecord[];
 }
 
-const MAX_UID_LENGTH = 500;
+function isOverride(record: FeedRecord): boolean {
+  return findProperty(record, 'RECURRENCE-ID') !== undefined;
+}
+
+function evaluateRecord(
+  record: FeedRecord,
+  defaultTitle: string,
+  window: FeedWindow,
+): RecordResult {
+  const uid = getText(record, 'UID');
+  const title = getText(record, 'SUMMARY') || defaultTitle;
+  const recurrenceId = findProperty(record, 'RECURRENCE-ID');
+  const result: RecordResult = {
+    title,
+    occurrences: [],
+    dropReason: findDropReason(record, title),
+  };
+  try {
+    result.overriddenStart = recurrenceId && parseFeedTime(recurrenceId, window.timezone);
+    if (result.dropReason !== undefined) return result;
+
+    result.occurrences = expandRecord(record, window).map((times) => ({
+      ...times,
+      id: `${uid}/${formatFeedTime(result.overriddenStart ?? times.start)}`,
+      title,
+      record,
+    }));
+  } catch (error) {
+    if (!(error instanceof InvalidRecordError)) throw error;
+    result.dropReason = error.message;
+  }
+  return result;
+}
 
 /** records are all those with one UID: the series itself and its overrides, in any order. */
 export function expandSeries(
@@ -28,44 +70,34 @@ export function expandSeries(
   records: FeedRecord[],
   window: FeedWindow,
 ): ExpandedSeries {
-  const overrideRecords = records.filter((record) => record.has('RECURRENCE-ID'));
-  const seriesRecords = records.filter((record) => !record.has('RECURRENCE-ID'));
-  const seriesTitle = seriesRecords[0] ? getText(seriesRecords[0], 'SUMMARY') : '';
-  const overriddenStarts: FeedTime[] = [];
-  const droppedRecords: DroppedRecord[] = [];
+  const seriesRecords = records.filter((record) => !isOverride(record));
+  // An override must not reveal the title of a private series.
+  const publicRecord = seriesRecords.find((record) => !isPrivateRecord(record));
+  const seriesTitle = publicRecord ? getText(publicRecord, 'SUMMARY') : '';
 
-  function listOccurrences(record: FeedRecord, title: string): Occurrence[] {
-    if (uid === '') throw new InvalidRecordError('UID is missing');
-    if (uid.length > MAX_UID_LENGTH) {
-      throw new InvalidRecordError(`UID exceeds ${MAX_UID_LENGTH} characters`);
-    }
+  // First pass: the overrides. A dropped one still removes its occurrence.
+  const overrideResults = records
+    .filter(isOverride)
+    .map((record) => evaluateRecord(record, seriesTitle, window));
+  const overrideOccurrences = overrideResults.flatMap(({ occurrences }) => occurrences);
+  const isOverridden = createStartMatcher(
+    overrideResults.flatMap(({ overriddenStart }) => overriddenStart ?? []),
+    window.timezone,
+  );
 
-    const recurrenceId = findProperty(record, 'RECURRENCE-ID');
-    const overriddenStart = recurrenceId && parseFeedTime(recurrenceId, window.timezone);
-    if (overriddenStart) overriddenStarts.push(overriddenStart);
+  // Second pass: the series, without the overridden occurrences.
+  const seriesResults = seriesRecords.map((record) => evaluateRecord(record, '', window));
+  const seriesOccurrences = seriesResults
+    .flatMap(({ occurrences }) => occurrences)
+    .filter((occurrence) => !isOverridden(occurrence));
 
-    if (getText(record, 'STATUS').toUpperCase() === 'CANCELLED') {
-      throw new InvalidRecordError('STATUS is CANCELLED');
-    }
-    if (title === '') throw new InvalidRecordError('SUMMARY is missing');
-    return expandRecord(record, overriddenStart ? [] : overriddenStarts, window).map((times) => ({
-      ...times,
-      record,
-      title,
-      originalStart: overriddenStart ?? times.start,
-    }));
-  }
-
-  // The overrides come first, so that overriddenStarts is complete when the series is expanded.
-  const occurrences = [...overrideRecords, ...seriesRecords].flatMap((record) => {
-    const title = getText(record, 'SUMMARY') || seriesTitle;
-    try {
-      return listOccurrences(record, title);
-    } catch (error) {
-      if (!(error instanceof InvalidRecordError)) throw error;
-      droppedRecords.push({ uid, title, reason: error.message });
-      return [];
-    }
-  });
-  return { occurrences, droppedRecords };
+  const occurrencesById = new Map(
+    [...seriesOccurrences, ...overrideOccurrences].map((occurrence) => [occurrence.id, occurrence]),
+  );
+  return {
+    occurrences: [...occurrencesById.values()],
+    droppedRecords: [...overrideResults, ...seriesResults].flatMap(({ title, dropReason }) =>
+      dropReason === undefined ? [] : { uid, title, reason: dropReason },
+    ),
+  };
 }

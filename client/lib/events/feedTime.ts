@@ -1,8 +1,9 @@
 import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/durations';
-import { convertFromEpochDay, isValidDate } from '@/lib/time/isoDate';
-import { convertFromWallTime, convertToWallTime, isValidTimezone } from '@/lib/time/timezone';
+import { convertFromEpochDay, convertToEpochDay, isIsoDate } from '@/lib/time/isoDate';
+import { convertFromWallTime, convertToWallTime } from '@/lib/time/timezone';
 
 import { type FeedProperty, InvalidRecordError } from './feedRecords';
+import { isIanaTimezone } from './isIanaTimezone';
 
 export interface FeedTime {
   wallTimeMs: number;
@@ -17,11 +18,17 @@ export interface FeedDuration {
   elapsedMs: number;
 }
 
-const TIME_PATTERN = /^([1-9]\d{3})(\d\d)(\d\d)(?:T([01]\d|2[0-3])([0-5]\d)([0-5]\d|60)(Z)?)?$/i;
-const DURATION_PATTERN = /^\+?P(?:(\d+)W)?(?:(\d+)D)?(?:T(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?)?$/i;
+const TIME_PATTERN =
+  /^(?<year>(?!0000)\d{4})(?<month>\d\d)(?<day>\d\d)(?:T(?<hours>[01]\d|2[0-3])(?<minutes>[0-5]\d)(?<seconds>[0-5]\d|60)(?<utcSuffix>Z)?)?$/i;
+const DURATION_PATTERN =
+  /^\+?P(?:(?<weeks>\d+)W)?(?:(?<days>\d+)D)?(?:T(?:(?<hours>\d+)H)?(?:(?<minutes>\d+)M)?(?:(?<seconds>\d+)S)?)?$/i;
 
-function parseNumbers(match: RegExpExecArray): number[] {
-  return match.slice(1).map((digits) => Number(digits ?? 0));
+function calculateClockMs({
+  hours = '0',
+  minutes = '0',
+  seconds = '0',
+}: Record<string, string>): number {
+  return Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS + Number(seconds) * SECOND_MS;
 }
 
 /** A date, and a time with neither Z nor TZID, is in defaultTimezone. */
@@ -29,28 +36,29 @@ export function parseFeedTime(
   { value, timezone: tzid }: FeedProperty,
   defaultTimezone: string,
 ): FeedTime {
-  const match = TIME_PATTERN.exec(value);
-  const [year = 0, month = 0, day = 0, hour, minute, second] = match ? parseNumbers(match) : [];
-  if (!match || !isValidDate({ year, month, day })) {
+  const timezone = tzid ?? defaultTimezone;
+  if (timezone !== defaultTimezone && !isIanaTimezone(timezone)) {
+    throw new InvalidRecordError(`TZID "${timezone}" is not an IANA timezone`);
+  }
+
+  const fields = TIME_PATTERN.exec(value)?.groups;
+  const date = fields && `${fields.year}-${fields.month}-${fields.day}`;
+  if (!date || !isIsoDate(date)) {
     throw new InvalidRecordError(`"${value}" is not a valid date or date-time`);
   }
 
-  const isDate = match[4] === undefined;
-  const statedTimezone = match[7] === undefined ? tzid : 'UTC';
-  const timezone = isDate ? defaultTimezone : (statedTimezone ?? defaultTimezone);
-  if (timezone !== defaultTimezone && !isValidTimezone(timezone)) {
-    throw new InvalidRecordError(`TZID "${timezone}" is not an IANA timezone`);
-  }
-  return { wallTimeMs: Date.UTC(year, month - 1, day, hour, minute, second), timezone, isDate };
+  const wallTimeMs = convertToEpochDay(date) * DAY_MS + calculateClockMs(fields);
+  if (fields.hours === undefined) return { wallTimeMs, timezone: defaultTimezone, isDate: true };
+  return { wallTimeMs, timezone: fields.utcSuffix ? 'UTC' : timezone, isDate: false };
 }
 
 export function parseDuration(value: string): FeedDuration {
-  const match = DURATION_PATTERN.exec(value);
-  if (!match) throw new InvalidRecordError(`"${value}" is not a valid duration`);
-  const [weeks = 0, days = 0, hours = 0, minutes = 0, seconds = 0] = parseNumbers(match);
+  const fields = DURATION_PATTERN.exec(value)?.groups;
+  if (!fields) throw new InvalidRecordError(`"${value}" is not a valid duration`);
+  const { weeks = '0', days = '0' } = fields;
   return {
-    calendarMs: (weeks * DAYS_PER_WEEK + days) * DAY_MS,
-    elapsedMs: hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS,
+    calendarMs: (Number(weeks) * DAYS_PER_WEEK + Number(days)) * DAY_MS,
+    elapsedMs: calculateClockMs(fields),
   };
 }
 
@@ -62,6 +70,17 @@ export function getWallTimeIn(time: FeedTime, timezone: string): number {
   return time.timezone === timezone
     ? time.wallTimeMs
     : convertToWallTime(getEpochMs(time), timezone);
+}
+
+/** Returns the date of time in timezone. A midnight keeps the date that it is written with. */
+export function convertToDate(time: FeedTime, timezone: string): FeedTime {
+  const isMidnight = time.wallTimeMs % DAY_MS === 0;
+  const wallTimeMs = isMidnight ? time.wallTimeMs : getWallTimeIn(time, timezone);
+  return { wallTimeMs: getMidnightMs(wallTimeMs), timezone, isDate: true };
+}
+
+export function getMidnightMs(wallTimeMs: number): number {
+  return Math.floor(wallTimeMs / DAY_MS) * DAY_MS;
 }
 
 export function calculateDuration(start: FeedTime, end: FeedTime): FeedDuration {

@@ -3,37 +3,59 @@ import { DAY_MS } from '@/lib/time/durations';
 import { addDays } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';
 
-import type { CalendarEvent } from './calendarEvent';
+import { type EventList, MAX_EVENT_COUNT } from './calendarEvent';
 import { createCalendarEvents } from './createCalendarEvents';
-import { type DroppedRecord, expandSeries } from './expandSeries';
-import { getText, parseFeedRecords } from './feedRecords';
+import { type DroppedRecord, expandSeries, type Occurrence } from './expandSeries';
+import { type FeedRecord, getText, parseFeedRecords } from './feedRecords';
 
-export type ParsedFeed =
-  | { status: 'loaded'; events: CalendarEvent[]; droppedRecords: DroppedRecord[] }
-  | { status: 'notCalendar' | 'truncated' };
+export interface LoadedFeed extends EventList {
+  status: 'loaded';
+  droppedRecords: DroppedRecord[];
+}
 
-const WINDOW_DAYS = 90;
+export type ParsedFeed = LoadedFeed | { status: 'notCalendar' | 'truncated' };
+
+export const WINDOW_DAYS = 90;
 // A record's dates may be written in any timezone.
 const PAST_MARGIN_DAYS = 2;
-const FEED_END = 'END:VCALENDAR';
+const LINE_FOLD_PATTERN = /\r?\n[ \t]/g;
 
-/** Returns the events from now to 90 days ahead. timezone is the mosque's. */
-export function parseCalendarFeed(feedText: string, now: Date, timezone: string): ParsedFeed {
-  const text = feedText.trim();
-  if (!/^BEGIN:VCALENDAR/i.test(text)) return { status: 'notCalendar' };
-  if (text.slice(text.lastIndexOf('\n') + 1).toUpperCase() !== FEED_END) {
-    return { status: 'truncated' };
+function isComplete(unfoldedText: string): boolean {
+  const lastComponent = unfoldedText.slice(unfoldedText.lastIndexOf('\nBEGIN:') + 1);
+  return /\nEND:VCALENDAR/i.test(lastComponent);
+}
+
+function expandRecords(records: FeedRecord[], now: Date, timezone: string): LoadedFeed {
+  const window = { startMs: now.getTime(), endMs: now.getTime() + WINDOW_DAYS * DAY_MS, timezone };
+  const droppedRecords: DroppedRecord[][] = [];
+  let occurrences: Occurrence[] = [];
+
+  for (const [uid, seriesRecords] of groupByKey(records, (record) => getText(record, 'UID'))) {
+    const series = expandSeries(uid, seriesRecords, window);
+    droppedRecords.push(series.droppedRecords);
+    if (series.occurrences.length === 0) continue;
+
+    // One occurrence beyond the cap shows that more follow. Later ones need not be expanded.
+    occurrences = [...occurrences, ...series.occurrences]
+      .sort((left, right) => left.startMs - right.startMs)
+      .slice(0, MAX_EVENT_COUNT + 1);
+    window.endMs = occurrences[MAX_EVENT_COUNT]?.startMs ?? window.endMs;
   }
 
-  const window = { startMs: now.getTime(), endMs: now.getTime() + WINDOW_DAYS * DAY_MS, timezone };
-  const records = parseFeedRecords(text, addDays(getZonedDate(now, timezone), -PAST_MARGIN_DAYS));
-  const recordsByUid = groupByKey(records, (record) => getText(record, 'UID'));
-  const series = [...recordsByUid].map(([uid, seriesRecords]) =>
-    expandSeries(uid, seriesRecords, window),
-  );
   return {
     status: 'loaded',
-    events: createCalendarEvents(series.flatMap(({ occurrences }) => occurrences)),
-    droppedRecords: series.flatMap(({ droppedRecords }) => droppedRecords),
+    events: createCalendarEvents(occurrences.slice(0, MAX_EVENT_COUNT)),
+    hasMoreEvents: occurrences.length > MAX_EVENT_COUNT,
+    droppedRecords: droppedRecords.flat(),
   };
+}
+
+/** Returns the first 100 events from now to 90 days ahead. timezone is the mosque's. */
+export function parseCalendarFeed(feedText: string, now: Date, timezone: string): ParsedFeed {
+  const text = feedText.trim().replace(LINE_FOLD_PATTERN, '');
+  if (!/^BEGIN:VCALENDAR/i.test(text)) return { status: 'notCalendar' };
+  if (!isComplete(text)) return { status: 'truncated' };
+
+  const cutoffDate = addDays(getZonedDate(now, timezone), -PAST_MARGIN_DAYS);
+  return expandRecords(parseFeedRecords(text, cutoffDate), now, timezone);
 }

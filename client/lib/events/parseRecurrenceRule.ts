@@ -16,6 +16,13 @@ const SUPPORTED_PARTS = [
   'BYMONTH',
   'BYSETPOS',
 ];
+const MAX_WEEKS_PER_YEAR = 53;
+const MAX_DAYS_PER_MONTH = 31;
+const MAX_DAYS_PER_YEAR = 366;
+// BYSETPOS has the most values: each day of a year, counted from either end.
+const MAX_LIST_LENGTH = 2 * MAX_DAYS_PER_YEAR;
+
+export const MONTHS_PER_YEAR = 12;
 
 export interface RuleWeekday {
   /** 0 is Monday. */
@@ -52,13 +59,24 @@ function parseInteger(text: string, min: number, max: number): number {
 function parseWeekday(text: string): RuleWeekday {
   const weekdayIndex = WEEKDAY_CODES.indexOf(text.slice(-2));
   if (weekdayIndex === -1) throw new InvalidRecordError(`RRULE value "${text}" is not a weekday`);
-  return { weekdayIndex, ordinal: text.length > 2 ? parseInteger(text.slice(0, -2), -53, 53) : 0 };
+  const ordinalText = text.slice(0, -2);
+  const ordinal =
+    ordinalText === '' ? 0 : parseInteger(ordinalText, -MAX_WEEKS_PER_YEAR, MAX_WEEKS_PER_YEAR);
+  return { weekdayIndex, ordinal };
 }
 
 /** A date without a time covers that whole day. */
 function parseUntil(value: string, timezone: string): number {
   const until = parseFeedTime({ value, timezone }, timezone);
   return until.isDate ? until.wallTimeMs + DAY_MS - 1 : getWallTimeIn(until, timezone);
+}
+
+function parseList(text: string | undefined): string[] {
+  const values = [...new Set(text?.split(','))];
+  if (values.length > MAX_LIST_LENGTH) {
+    throw new InvalidRecordError(`an RRULE part has more than ${MAX_LIST_LENGTH} distinct values`);
+  }
+  return values;
 }
 
 function parseParts(ruleText: string): Partial<Record<string, string>> {
@@ -82,16 +100,19 @@ export function parseRecurrenceRule(ruleText: string, timezone: string): Recurre
     throw new InvalidRecordError(`RRULE part FREQ=${parts.FREQ ?? ''} is not supported`);
   }
 
-  const listValues = (name: string): string[] => parts[name]?.split(',') ?? [];
   return {
     frequency,
     interval: parseInteger(parts.INTERVAL ?? '1', 1, Infinity),
     count: parts.COUNT === undefined ? Infinity : parseInteger(parts.COUNT, 1, Infinity),
     untilWallTimeMs: parts.UNTIL === undefined ? Infinity : parseUntil(parts.UNTIL, timezone),
     weekStartIndex: parseWeekday(parts.WKST ?? 'MO').weekdayIndex,
-    weekdays: listValues('BYDAY').map(parseWeekday),
-    monthDays: listValues('BYMONTHDAY').map((text) => parseInteger(text, -31, 31)),
-    months: listValues('BYMONTH').map((text) => parseInteger(text, 1, 12)),
-    setPositions: listValues('BYSETPOS').map((text) => parseInteger(text, -366, 366)),
+    weekdays: parseList(parts.BYDAY).map(parseWeekday),
+    monthDays: parseList(parts.BYMONTHDAY).map((text) =>
+      parseInteger(text, -MAX_DAYS_PER_MONTH, MAX_DAYS_PER_MONTH),
+    ),
+    months: parseList(parts.BYMONTH).map((text) => parseInteger(text, 1, MONTHS_PER_YEAR)),
+    setPositions: parseList(parts.BYSETPOS).map((text) =>
+      parseInteger(text, -MAX_DAYS_PER_YEAR, MAX_DAYS_PER_YEAR),
+    ),
   };
 }
