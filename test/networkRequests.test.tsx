@@ -13,25 +13,41 @@ jest.mock('expo-location/next', () => ({}));
 jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
-test('the calendar feed is the only request, and it carries no credentials', async () => {
-  const otherNetworkApi = jest.fn();
-  Object.assign(globalThis, {
-    fetch: otherNetworkApi,
-    XMLHttpRequest: otherNetworkApi,
-    WebSocket: otherNetworkApi,
-  });
+async function visitEveryTab() {
   const { eventsSource } = createDeviceServices(createTestConfig());
-
   await renderApp({ services: { ...createFakeServices(), eventsSource } });
   await pressControl('switch', 'Asr reminder');
   for (const tabName of ['Tracker', 'Qibla', 'Events', 'More']) await pressControl('tab', tabName);
+}
 
-  expect(otherNetworkApi).not.toHaveBeenCalled();
-  expect(
-    new Set(expoFetch.mock.calls.map(([url, { credentials }]) => `${url} ${credentials}`)),
-  ).toEqual(
-    new Set([
-      'https://calendar.google.com/calendar/ical/events%40example.org/public/basic.ics omit',
-    ]),
+test('the app calls no global network API', async () => {
+  const networkApi = jest.fn();
+  Object.assign(globalThis, {
+    fetch: networkApi,
+    XMLHttpRequest: networkApi,
+    WebSocket: networkApi,
+  });
+
+  await visitEveryTab();
+
+  expect(networkApi).not.toHaveBeenCalled();
+});
+
+test('the calendar feed is the only requested URL', async () => {
+  await visitEveryTab();
+
+  expect(new Set(expoFetch.mock.calls.map(([url]) => url))).toEqual(
+    new Set(['https://calendar.google.com/calendar/ical/events%40example.org/public/basic.ics']),
+  );
+});
+
+test('the feed request carries no credentials', async () => {
+  const { eventsSource } = createDeviceServices(createTestConfig());
+
+  await eventsSource.fetchEvents(new Date('2027-01-07T12:00:00Z'));
+
+  expect(expoFetch).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.objectContaining({ credentials: 'omit' }),
   );
 });

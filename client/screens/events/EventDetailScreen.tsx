@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
@@ -15,40 +16,58 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import type { CalendarEvent } from '@/lib/events/calendarEvent';
+import { getEventStatus } from '@/lib/events/eventCache';
+import { findEventLinks } from '@/lib/events/eventLinks';
+import { capitalizeFirstLetter } from '@/lib/text';
 
+import { AddToCalendarButton } from './AddToCalendarButton';
+import { EventLinkItem } from './EventLinkItem';
 import { useEventSchedule } from './useEventSchedule';
 
 export function EventDetailScreen({
   route,
 }: StaticScreenProps<{ event: CalendarEvent }>): ReactNode {
   const navigation = useNavigation();
-  const { services, stores } = useRuntime();
+  const { config, services, stores } = useRuntime();
   const { t, isolateText } = useLocalizer();
   const { failureNotice, openLink, trackHandoff } = useHandoff();
   // A refresh can change or remove the event while this screen is open.
-  const cachedEvent = useStore(stores.eventCache, ({ data }) =>
-    data?.events.find(({ id }) => id === route.params.event.id),
-  );
-  const event = cachedEvent ?? route.params.event;
-  const { title, location, description } = event;
-  const { dateText, timeText } = useEventSchedule(event);
+  const cache = useStore(stores.eventCache, ({ data }) => data);
+  const event = cache?.events.find(({ id }) => id === route.params.event.id) ?? route.params.event;
+  const status = cache ? getEventStatus(cache, event, config.timezone) : 'scheduled';
+  const statusNotice =
+    status === 'scheduled'
+      ? null
+      : { title: t(`events.${status}Title`), message: t('events.goBackMessage') };
 
-  function addToCalendar(): void {
-    void trackHandoff(
+  const { title, location, description } = event;
+  const { rows } = useEventSchedule(event);
+  const { locationLinks, descriptionLinks, address } = findEventLinks(event);
+
+  function openEditor(): Promise<void> {
+    return trackHandoff(
       services.calendarExporter.openEventEditor(event),
-      joinLabel([title, dateText, timeText, location]),
+      joinLabel([title, ...rows.map(({ label }) => label), location]),
     );
   }
 
   return (
     <ScreenFrame title={t('events.detailTitle')} onBack={navigation.goBack}>
+      <PinnedNotice notice={statusNotice} />
       <ScrollContent>
-        <AppText role="heading" variant="title" isCentered selectable>
+        <AppText
+          role="heading"
+          variant="title"
+          isCentered
+          selectable
+          style={status === 'removed' && styles.removedTitle}
+        >
           {isolateText(title)}
         </AppText>
         <ListGroup>
-          <ListItem icon="calendar-outline" label={dateText} subtitle={t('events.date')} />
-          <ListItem icon="time-outline" label={timeText} subtitle={t('events.time')} />
+          {rows.map((row) => (
+            <ListItem key={row.icon} {...row} label={capitalizeFirstLetter(row.label)} />
+          ))}
           {location !== undefined && (
             <ListItem
               icon="location-outline"
@@ -56,23 +75,38 @@ export function EventDetailScreen({
               subtitle={t('events.location')}
             />
           )}
+          {/* A messaging link opens in the video-call app, if that is installed. */}
+          {locationLinks.map((link) => (
+            <EventLinkItem
+              key={link.url}
+              link={link}
+              onPress={() => openLink({ kind: 'messaging', value: link.url })}
+            />
+          ))}
         </ListGroup>
         {description !== undefined && (
           <Surface>
             <AppText selectable>{description.split('\n').map(isolateText).join('\n')}</AppText>
           </Surface>
         )}
-        <TextButton
-          icon="add-circle-outline"
-          label={t('events.addToCalendar')}
-          onPress={addToCalendar}
-        />
-        {location !== undefined && (
+        {descriptionLinks.length > 0 && (
+          <ListGroup>
+            {descriptionLinks.map((link) => (
+              <EventLinkItem
+                key={link.url}
+                link={link}
+                onPress={() => openLink({ kind: 'webPage', value: link.url })}
+              />
+            ))}
+          </ListGroup>
+        )}
+        {status === 'scheduled' && <AddToCalendarButton openEditor={openEditor} />}
+        {address !== undefined && (
           <TextButton
             icon="map-outline"
             label={t('events.openInMaps')}
             appearance="secondary"
-            onPress={() => openLink({ kind: 'maps', value: location })}
+            onPress={() => openLink({ kind: 'maps', value: address })}
           />
         )}
       </ScrollContent>
@@ -80,3 +114,7 @@ export function EventDetailScreen({
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  removedTitle: { textDecorationLine: 'line-through' },
+});

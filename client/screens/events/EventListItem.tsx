@@ -38,12 +38,14 @@ export function EventListItem({ event, isInProgress }: Props): ReactNode {
         <IconTile icon={event.allDay ? 'calendar-outline' : 'time-outline'} size={44} />
         <View style={styles.texts}>
           {isInProgress && <Badge tone="gold" label={t('events.inProgress')} />}
-          <AppText variant="name">{isolateText(event.title)}</AppText>
+          <AppText variant="name" numberOfLines={3}>
+            {isolateText(event.title)}
+          </AppText>
           <AppText variant="section" color="green">
             {summaryText}
           </AppText>
           {event.location !== undefined && (
-            <AppText variant="caption" color="secondaryText">
+            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
               {isolateText(event.location)}
             </AppText>
           )}

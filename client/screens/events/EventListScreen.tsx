@@ -4,49 +4,28 @@ import { useStore } from 'zustand';
 
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
-import { StatusMessage } from '@/components/StatusMessage';
-import { TextButton } from '@/components/TextButton';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 
 import { EventSections } from './EventSections';
+import { FeedStatusMessage } from './FeedStatusMessage';
 
 export function EventListScreen(): ReactNode {
   const { eventFeed, stores } = useRuntime();
   const { t } = useLocalizer();
-  const fetchedAt = useStore(stores.eventCache, ({ data }) => data?.fetchedAt);
+  const cache = useStore(stores.eventCache, ({ data }) => data);
 
   useFocusEffect(useCallback(() => void eventFeed.refreshStaleEvents(), [eventFeed]));
 
   return (
     <ScreenFrame title={t('tabs.events')}>
-      {fetchedAt === undefined ? (
-        <ScrollContent>
-          <FirstLoadStatus />
-        </ScrollContent>
+      {cache ? (
+        <EventSections cache={cache} />
       ) : (
-        <EventSections fetchedAt={fetchedAt} />
+        <ScrollContent>
+          <FeedStatusMessage cacheState="missing" />
+        </ScrollContent>
       )}
     </ScreenFrame>
-  );
-}
-
-function FirstLoadStatus(): ReactNode {
-  const { eventFeed } = useRuntime();
-  const { t } = useLocalizer();
-  const { isRefreshing, failure } = useStore(eventFeed.status);
-  if (isRefreshing || failure === null) {
-    return <StatusMessage icon="spinner" title={t('events.loading')} />;
-  }
-
-  const isConnectionFailure = failure === 'unreachable' || failure === 'timeout';
-  return (
-    <StatusMessage
-      icon="cloud-offline-outline"
-      title={t('events.errorTitle')}
-      message={t(isConnectionFailure ? 'events.connectionError' : 'events.calendarError')}
-    >
-      <TextButton label={t('common.retry')} onPress={eventFeed.refreshEvents} />
-    </StatusMessage>
   );
 }

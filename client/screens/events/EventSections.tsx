@@ -6,25 +6,31 @@ import { StatusMessage } from '@/components/StatusMessage';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useUpcomingEvents } from '@/hooks/useUpcomingEvents';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { getTimeSpan, groupEventsByDate } from '@/lib/events/calendarEvent';
+import { type EventCache, getTimeSpan, groupEventsByDate } from '@/lib/events/calendarEvent';
+import { isCacheOutdated } from '@/lib/events/eventCache';
+import { capitalizeFirstLetter } from '@/lib/text';
 import { addDays, type IsoDate } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';
 import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 import { EventListItem } from './EventListItem';
+import { FeedStatusMessage } from './FeedStatusMessage';
 import { LastUpdatedLine } from './LastUpdatedLine';
+import { MoreEventsFooter } from './MoreEventsFooter';
 
 interface Props {
-  fetchedAt: string;
+  cache: EventCache;
 }
 
-export function EventSections({ fetchedAt }: Props): ReactNode {
+export function EventSections({ cache }: Props): ReactNode {
   const { config, eventFeed } = useRuntime();
   const palette = usePalette();
   const { t, formatDate, joinCaption } = useLocalizer();
   const { events, now } = useUpcomingEvents();
   const [isPulling, setIsPulling] = useState(false);
+  const isOutdated = isCacheOutdated(cache, now, config.timezone);
+  const hasEvents = events.length > 0;
   const today = getZonedDate(now, config.timezone);
   const sections = [...groupEventsByDate(events, today, config.timezone)].map(([date, data]) => ({
     key: date,
@@ -32,11 +38,12 @@ export function EventSections({ fetchedAt }: Props): ReactNode {
   }));
 
   function formatHeading(date: IsoDate): string {
-    return joinCaption([
+    const heading = joinCaption([
       date === today && t('common.today'),
       date === addDays(today, 1) && t('common.tomorrow'),
       formatDate(date, 'shortDate'),
     ]);
+    return capitalizeFirstLetter(heading);
   }
 
   async function refreshOnPull(): Promise<void> {
@@ -65,13 +72,20 @@ export function EventSections({ fetchedAt }: Props): ReactNode {
           isInProgress={getTimeSpan(item, config.timezone).startMs <= now.getTime()}
         />
       )}
-      ListHeaderComponent={<LastUpdatedLine fetchedAt={fetchedAt} />}
+      ListHeaderComponent={
+        <LastUpdatedLine fetchedAt={cache.fetchedAt} hasOutdatedEvents={isOutdated && hasEvents} />
+      }
+      ListFooterComponent={cache.hasMoreEvents && hasEvents ? <MoreEventsFooter /> : undefined}
       ListEmptyComponent={
-        <StatusMessage
-          icon="calendar-outline"
-          title={t('events.emptyTitle')}
-          message={t('events.emptyMessage')}
-        />
+        isOutdated ? (
+          <FeedStatusMessage cacheState="outdated" />
+        ) : (
+          <StatusMessage
+            icon="calendar-outline"
+            title={t('events.emptyTitle')}
+            message={t('events.emptyMessage')}
+          />
+        )
       }
     />
   );

@@ -11,9 +11,10 @@ import { SPACING } from '@/theme/metrics';
 
 interface Props {
   fetchedAt: string;
+  hasOutdatedEvents: boolean;
 }
 
-export function LastUpdatedLine({ fetchedAt }: Props): ReactNode {
+export function LastUpdatedLine({ fetchedAt, hasOutdatedEvents }: Props): ReactNode {
   const { eventFeed } = useRuntime();
   const { t, formatDateAndTime } = useLocalizer();
   const { isRefreshing, failure } = useStore(eventFeed.status);
@@ -21,7 +22,11 @@ export function LastUpdatedLine({ fetchedAt }: Props): ReactNode {
     <View style={styles.line}>
       {failure && <Icon name="cloud-offline-outline" color="secondaryText" />}
       <View style={styles.texts}>
-        {failure && <AppText variant="section">{t('events.staleTitle')}</AppText>}
+        {(failure !== null || hasOutdatedEvents) && (
+          <AppText variant="section">
+            {t(hasOutdatedEvents ? 'events.outdatedTitle' : 'events.staleTitle')}
+          </AppText>
+        )}
         <AppText variant="caption" color="secondaryText">
           {t('events.lastUpdated', { time: formatDateAndTime(new Date(fetchedAt)) })}
         </AppText>
