@@ -1,9 +1,8 @@
 import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/durations';
 import { convertFromEpochDay, convertToEpochDay, isIsoDate } from '@/lib/time/isoDate';
-import { convertFromWallTime, convertToWallTime } from '@/lib/time/timezone';
+import { convertFromWallTime, convertToWallTime, isValidTimezone } from '@/lib/time/timezone';
 
 import { type FeedProperty, InvalidRecordError } from './feedRecords';
-import { isIanaTimezone } from './isIanaTimezone';
 
 export interface FeedTime {
   wallTimeMs: number;
@@ -37,7 +36,7 @@ export function parseFeedTime(
   defaultTimezone: string,
 ): FeedTime {
   const timezone = tzid ?? defaultTimezone;
-  if (timezone !== defaultTimezone && !isIanaTimezone(timezone)) {
+  if (timezone !== defaultTimezone && !isValidTimezone(timezone)) {
     throw new InvalidRecordError(`TZID "${timezone}" is not an IANA timezone`);
   }
 
