@@ -9,6 +9,8 @@ export interface Town extends Coordinates {
   gazetteerPlace?: GazetteerPlace;
   /** The lowest of the town's codes. */
   postalCode?: string;
+  /** The names under which the sources list the same town again. */
+  duplicateNames?: string[];
 }
 
 export function getPopulation({ gazetteerPlace }: Town): number {

@@ -25,13 +25,17 @@ function listAliasPatterns({ timezone, country }: GazetteerPlace): RegExp[] {
     : patterns;
 }
 
-/** Returns the search keys of the town's other names. */
-export function listAliasKeys({ name, gazetteerPlace: place, postalCode }: Town): string[] {
+function listGazetteerAliases({ gazetteerPlace: place, postalCode }: Town): string[] {
   if (!place) return [];
   const patterns = isWellKnown(place, postalCode !== undefined) ? listAliasPatterns(place) : [];
-  const aliases = [place.name, ...place.alternateNames].filter(
+  return [place.name, ...place.alternateNames].filter(
     (alias) => COMMON_ALIASES.has(alias) || patterns.some((pattern) => pattern.test(alias)),
   );
-  const nameKeys = [createSearchKey(name), createUnqualifiedKey(name)];
+}
+
+/** Returns the search keys of the town's other names. */
+export function listAliasKeys(town: Town): string[] {
+  const aliases = [...listGazetteerAliases(town), ...(town.duplicateNames ?? [])];
+  const nameKeys = [createSearchKey(town.name), createUnqualifiedKey(town.name)];
   return [...new Set(aliases.map(createSearchKey))].filter((key) => !nameKeys.includes(key));
 }

@@ -69,12 +69,14 @@ function isSameTown(left: Town, right: Town): boolean {
   );
 }
 
-function removeDuplicates(towns: Town[]): Town[] {
+function mergeDuplicates(towns: Town[]): Town[] {
   const townsByKey = groupByKey(towns, ({ name }) => createUnqualifiedKey(name));
-  return towns.filter((town) => {
-    const namesakes = townsByKey.get(createUnqualifiedKey(town.name));
-    return town === namesakes?.find((other) => isSameTown(other, town));
-  });
+  const findFirstListing = (town: Town): Town =>
+    townsByKey.get(createUnqualifiedKey(town.name))?.find((other) => isSameTown(other, town)) ??
+    town;
+  return [...groupByKey(towns, findFirstListing).values()].flatMap(([town, ...duplicates]) =>
+    town ? [{ ...town, duplicateNames: duplicates.map(({ name }) => name) }] : [],
+  );
 }
 
 /** Names the smaller Kiseljak "Kiseljak (Tuzla)", since no postal code distinguishes the two. */
@@ -108,5 +110,5 @@ export function listTowns(
     otherPlaces.filter((place) => !isListed(place)),
   );
   const sortedTowns = sortByPopulation([...towns, ...namesakes.map(createTown)]);
-  return qualifyRepeatedNames(removeDuplicates(sortedTowns));
+  return qualifyRepeatedNames(mergeDuplicates(sortedTowns));
 }

@@ -74,6 +74,17 @@ test('locateRecords gives an unknown name the position of the numerically neares
   });
 });
 
+test('locateRecords copies no position from another postal zone', () => {
+  const records = [
+    { code: '3940', label: 'Near', coordinates: NEAR_LINZ },
+    { code: '3950', label: 'Near', coordinates: NEAR_LINZ },
+    { code: '3999', label: 'Unknown' },
+    { code: '4000', label: 'Linz', coordinates: { latitude: 48.3, longitude: 14.3 } },
+  ];
+
+  expect(locateRecords('AT', records, [])[2].coordinates).toEqual(NEAR_LINZ);
+});
+
 test('locateRecords throws if no code can be located', () => {
   expect(() => locateRecords('AT', [{ code: '4053', label: 'Haid' }], [])).toThrow(
     'Postal code 4053 has no located neighbour',

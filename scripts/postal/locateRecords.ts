@@ -45,7 +45,9 @@ function copyNeighbourPosition(
   record: PostalRecord,
   locatedRecords: LocatedRecord[],
 ): LocatedRecord {
-  const [coordinates] = listNeighbours(locatedRecords, record.code);
+  // The first digit is the postal zone: the Swiss code 3999 is 130 km from 4001.
+  const zoneRecords = locatedRecords.filter(({ code }) => code.startsWith(record.code.charAt(0)));
+  const [coordinates] = listNeighbours(zoneRecords, record.code);
   if (!coordinates) throw new Error(`Postal code ${record.code} has no located neighbour`);
   return { ...record, coordinates, method: 'neighbouring code' };
 }

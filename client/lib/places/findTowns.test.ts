@@ -47,6 +47,7 @@ describe.each([
       'Frankfurt an der Oder': 'Frankfurt (Oder)',
       'Neustadt a.d. Aisch': 'Neustadt an der Aisch',
       'Buchs SG': 'Buchs (SG)',
+      'Brugg AG': 'Brugg',
       Chicago: 'Chicago, IL',
       Biel: 'Biel/Bienne',
     },
@@ -98,7 +99,7 @@ test.each([
   ['Beogr', 'Belgrade'],
   ['München, Bayern', 'München'],
   ['Baden-Baden, Schwarzwald', 'Baden-Baden'],
-  ['Laax GR', 'Laax'],
+  ['Zermatt VS', 'Zermatt'],
   ['Berlin-Neukölln', 'Berlin'],
   ['Berlin, France', 'Berlin'],
 ])('"%s" suggests %s without matching it exactly', (query, name) => {

@@ -37,8 +37,8 @@ function rankTowns({ table, nameKeys, aliases }: TownIndex, queryKey: string): R
   const ranksByRow = new Map<number, number>();
 
   nameKeys.forEach((nameKey, rowIndex) => {
-    // includes excludes most names in less than half the time of pattern.
-    if (nameKey.includes(firstWord) && pattern.test(nameKey)) {
+    // The first two tests exclude most names in less than half the time of pattern.
+    if (nameKey.length >= queryKey.length && nameKey.includes(firstWord) && pattern.test(nameKey)) {
       ranksByRow.set(rowIndex, rankName(table.names[rowIndex] ?? '', nameKey, queryKey));
     }
   });
@@ -60,7 +60,7 @@ function rankTownsInCountry(index: TownIndex, queryKey: string): RankedRow[] {
   );
 }
 
-/** Suggests the town of "Brugg AG" or "Berlin-Neukölln", but never as an exact match. */
+/** Suggests the town of "München, Bayern" or "Berlin-Neukölln", but never as an exact match. */
 function rankLeadingName(index: TownIndex, query: string): RankedRow[] {
   const unqualifiedKey = createUnqualifiedKey(query);
   const hasQualifier = unqualifiedKey !== createSearchKey(query);

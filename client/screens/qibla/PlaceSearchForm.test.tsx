@@ -62,7 +62,7 @@ test('a suggested town replaces the GPS location', async () => {
 test.each([
   ['de', 'Pula, Kroatien'],
   ['bs', 'Pula, Hrvatska'],
-  ['ar', '\u2068Pula، كرواتيا\u2069'],
+  ['ar', '\u2068\u2068Pula\u2069، كرواتيا\u2069'],
 ])('the saved label in %s is "%s"', async (language, expectedLabel) => {
   await openSearch({ language });
 

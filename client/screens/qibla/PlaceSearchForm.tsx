@@ -29,7 +29,7 @@ export function PlaceSearchForm({ onSelect }: Props): ReactNode {
 
   function selectPlace(place: Place): void {
     const label = t('search.placeLabel', {
-      place: formatPlace(place),
+      place: isolateText(formatPlace(place)),
       country: place.countryName[language],
     });
     onSelect(place, label);
