@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Coordinates } from '@/lib/coordinates';
-import { formatPlace, type Place } from '@/lib/places/places';
 import { HOUR_MS, isWithinMaxAge } from '@/lib/time/durations';
 import type { Position } from '@/lib/travel/position';
 import type { QiblaLocation } from '@/lib/travel/QiblaLocation';
@@ -33,11 +32,9 @@ export interface LocationController {
   requestGpsLocation: () => Promise<void>;
   /** Repeats a request that failed for lack of access, if the phone's settings now allow it. */
   retryIfAccessGranted: () => Promise<void>;
-  /** Saves the saved location again, as if the member had just chosen it. */
-  confirmSavedLocation: () => void;
   startSearch: () => void;
   cancelSearch: () => void;
-  selectPlace: (place: Place, label?: string) => void;
+  selectPlace: (coordinates: Coordinates, label: string) => void;
 }
 
 // Android's permission prompt itself causes a foreground event, so an immediate retry would loop.
@@ -116,21 +113,15 @@ export function createLocationController({
     if (failure === 'denied' || failure === 'servicesDisabled') await locateDevice('manual');
   }
 
-  function confirmSavedLocation(): void {
-    const location = stores.qiblaLocation.getState().data;
-    if (location) saveLocation(location.source, location, location.label);
-  }
-
   return {
     status,
     lastKnownPosition,
     refreshLastKnownPosition,
     refreshSavedLocation,
     retryIfAccessGranted,
-    confirmSavedLocation,
     requestGpsLocation: () => locateDevice('manual'),
     startSearch: () => setActivity('searching'),
     cancelSearch: () => setActivity('idle'),
-    selectPlace: (place, label = formatPlace(place)) => saveLocation('postal', place, label),
+    selectPlace: (coordinates, label) => saveLocation('postal', coordinates, label),
   };
 }

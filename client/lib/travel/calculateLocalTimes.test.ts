@@ -72,6 +72,7 @@ test("the mosque's asrFactor applies", () => {
 
 test.each([
   ['the polar night', '2027-12-21'],
+  ['the last days before the polar day', '2027-05-17'],
   ['the polar day', '2027-06-21'],
   ['a day on which the sun only touches the horizon', '2027-11-24'],
 ])('Tromsø has no times during %s', (_, date) => {

@@ -22,6 +22,7 @@ export function LocationChooser({ hasLocation }: Props): ReactNode {
   const failure = useStore(locationController.status, (status) => status.failure);
   const isActive = useIsScreenActive();
   const state = useTravelState();
+  const { savedLocation } = state;
   const hasMoved = hasLeftSavedLocation(state);
   const settingsAction = {
     label: t('common.openSettings'),
@@ -56,11 +57,11 @@ export function LocationChooser({ hasLocation }: Props): ReactNode {
         />
       )}
       {/* A member may have entered the destination before the timezone changed. */}
-      {!hasLocation && state.savedLocation?.source === 'postal' && (
+      {!hasLocation && savedLocation?.source === 'postal' && (
         <TextButton
-          label={t('location.keepPlace', { place: isolateText(state.savedLocation.label) })}
+          label={t('location.keepPlace', { place: isolateText(savedLocation.label) })}
           appearance="secondary"
-          onPress={locationController.confirmSavedLocation}
+          onPress={() => locationController.selectPlace(savedLocation, savedLocation.label)}
         />
       )}
     </>
