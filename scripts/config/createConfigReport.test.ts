@@ -141,3 +141,9 @@ test("createConfigReport warns of a timetable's iqama before its prayer's start"
     "Warning: the timetable's asr iqama gives 14:00 on 2027-01-07, but asr lasts from 14:20 to 16:20.",
   );
 });
+
+test('createConfigReport warns of a sitting that is after Asr in winter', () => {
+  expect(createReport({ additionalJumaTimes: ['14:30'] })).toContain(
+    'Warning: additionalJumaTimes.0 puts Juma at 14:30 on 2027-01-01',
+  );
+});

@@ -120,3 +120,12 @@ test('the notification icon is white and keeps the inner details of a filled log
     TRANSPARENT,
   ]);
 });
+
+test('a white logo with a dark detail does not get a white background', () => {
+  const logo = createSvg(
+    'viewBox="0 0 100 100"',
+    '<circle cx="50" cy="50" r="50" fill="white"/><circle cx="50" cy="50" r="15" fill="navy"/>',
+  );
+
+  expect(sampleIcon(logo, 'icon.png', [0, 0])).not.toEqual([WHITE]);
+});

@@ -46,11 +46,12 @@ test('leaving Arabic prompts for a restart without restarting', async () => {
 });
 
 test('a language that cannot be saved gives the storage notice and no restart prompt', async () => {
-  const services = await renderApp({ skipsLanguageSheet: false });
+  const services = await renderApp();
   services.storage.failsWrites = true;
 
+  await pressControl('tab', 'More');
+  await pressControl('button', /^Language/);
   await pressControl('radio', 'العربية');
-  await pressControl('button', 'متابعة');
 
   expect(screen.queryByText('إعادة التشغيل الآن')).toBeNull();
   expect(screen.getByText('تعذّر الحفظ')).toBeVisible();
