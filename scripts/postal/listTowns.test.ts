@@ -34,6 +34,16 @@ test('listTowns lists a city once, under its postal name', () => {
   expect(names).toEqual(['Wien']);
 });
 
+test("listTowns prefers the gazetteer's town centre to the position of a code", () => {
+  const place = createGazetteerPlace({ name: 'Linz', latitude: 48.3 });
+  const coordinates = { latitude: 48.25, longitude: 14.29 };
+  const record = { code: '4030', label: 'Linz', coordinates, method: 'place name' as const };
+
+  const [town] = listTowns([place], { DE: [], AT: [record], CH: [] });
+
+  expect(town.latitude).toBe(48.3);
+});
+
 test('listTowns keeps two distant villages of the same name', () => {
   const records = [{ label: 'Berg' }, { label: 'Berg', latitude: 47 }];
 

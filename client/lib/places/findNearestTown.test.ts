@@ -7,6 +7,7 @@ test.each([
   ['Floridsdorf', 48.28, 16.41, 'Wien'],
   ['Spandau', 52.535, 13.2, 'Berlin'],
   ['a town within the radius of Frankfurt', 50.1, 8.765, 'Offenbach am Main'],
+  ["Frankfurt's east port, nearer to Offenbach's centre", 50.112, 8.735, 'Frankfurt am Main'],
   ['a small town outside Sarajevo', 43.817, 18.57, 'Pale'],
   ['the sea 25 km north of Heligoland', 54.41, 7.89, 'Helgoland'],
   ['the sea 21 km south of Heligoland', 53.99, 7.89, 'Helgoland'],

@@ -132,6 +132,10 @@ test('a match of the first word precedes a larger town that matches in a later w
   expect(listNames('Berlin').slice(0, 3)).toEqual(['Berlin', 'Berlingen', 'Bernau bei Berlin']);
 });
 
+test('the "ue" of a diphthong is not read as an umlaut', () => {
+  expect(listNames('Neuenkirchen')).not.toContain('Neunkirchen');
+});
+
 test('at most 12 partial matches are listed', () => {
   expect(listNames('Ber')).toHaveLength(12);
 });

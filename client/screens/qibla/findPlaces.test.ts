@@ -23,6 +23,7 @@ test.each([
 
 test.each([
   ['75015 Paris', ['Paris', '75015 Bretten']],
+  ['CH-8500 Frauenf', ['Frauenfeld', '8500 Frauenfeld']],
   ['F-75015', ['75015 Bretten']],
   ['A-1010 Qwertz', ['1010 Wien']],
 ])('"%s" has no exact match, and suggests %j', async (text, expectedPlaces) => {
