@@ -7,15 +7,9 @@ import { OBLIGATORY_PRAYERS, PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 import { formatIsoDate } from '@/lib/time/isoDate';
 import { formatZonedClockTime } from '@/lib/time/timezone';
 
-const HEADER = [
-  'date',
-  ...PRAYER_KEYS,
-  'hijri',
-  'holiday',
-  'source',
-  ...OBLIGATORY_PRAYERS.map((prayer) => `${prayer}_iqama`),
-  'juma',
-];
+import { CONGREGATION_KEYS } from './columns/columnKeys';
+
+const HEADER = ['date', ...PRAYER_KEYS, 'hijri', 'holiday', 'source', ...CONGREGATION_KEYS];
 
 function formatCells(config: MosqueConfig, day: DayTimes): string[] {
   const { date, times, iqamas, source } = day;

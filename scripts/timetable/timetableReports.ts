@@ -1,46 +1,82 @@
 import { joinRange } from '@/i18n/joinText';
-import type { MosqueConfig } from '@/lib/config/MosqueConfig';
+import { groupByKey } from '@/lib/collections';
 import { calculateDayTimes } from '@/lib/prayer/calculateDayTimes';
+import type { DayTimes } from '@/lib/prayer/DayTimes';
+import { findRepeatedTimes } from '@/lib/prayer/findRepeatedTimes';
+import type { PrayerConfig } from '@/lib/prayer/PrayerConfig';
 import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
-import { createPrayerInstant, type Timetable } from '@/lib/prayer/timetable';
+import { findTimetableRange, type Timetable } from '@/lib/prayer/timetable';
 import { countMinutesBetween } from '@/lib/time/durations';
-import { addDays } from '@/lib/time/isoDate';
+import { addDays, type DateRange, type IsoDate, listDates } from '@/lib/time/isoDate';
 
-import type { TimetableDays } from './importRows';
+import { formatCount, formatReportLine } from './messageParts';
+
+// The report covers this many days after the timetable's end.
+const REPORTED_DAY_COUNT = 365;
+
+/** dates must be in ascending order. */
+function listConsecutiveRanges(dates: IsoDate[]): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const date of dates) {
+    const lastRange = ranges.at(-1);
+    if (lastRange && addDays(lastRange.last, 1) === date) lastRange.last = date;
+    else ranges.push({ first: date, last: date });
+  }
+  return ranges;
+}
+
+function formatDates(dates: IsoDate[]): string {
+  return listConsecutiveRanges(dates)
+    .map(({ first, last }) => joinRange(first, last))
+    .join(', ');
+}
+
+function listMissingDates(timetable: Timetable, range: DateRange): IsoDate[] {
+  return listDates(range).filter((date) => !(date in timetable));
+}
 
 export function formatCoverage(timetable: Timetable): string[] {
-  const dates = Object.keys(timetable).sort();
-  const gaps = dates.flatMap((date, index) => {
-    const nextDate = dates[index + 1];
-    return nextDate && nextDate > addDays(date, 1)
-      ? joinRange(addDays(date, 1), addDays(nextDate, -1))
-      : [];
-  });
+  const range = findTimetableRange(timetable);
+  if (!range) return [];
+  const dayCount = formatCount(Object.keys(timetable).length, 'day');
   return [
-    `The timetable has ${dates.length} days. It starts on ${dates[0]} and ends on ${dates.at(-1)}.`,
-    `Gaps, for which times are calculated: ${gaps.join(', ') || 'none'}.`,
+    `The timetable has ${dayCount}. It starts on ${range.first} and ends on ${range.last}.`,
+    `Gaps: ${formatDates(listMissingDates(timetable, range)) || 'none'}.`,
   ];
 }
 
-export function formatLargestDifferences(config: MosqueConfig, days: TimetableDays): string[] {
-  const comparisons = Object.entries(days).map(([date, day]) => ({
-    date,
-    day,
-    calculatedTimes: calculateDayTimes(config, date),
+/** Says which times members see in the timetable's gaps and in the year after its end. */
+export function formatFallbackTimes(config: PrayerConfig): string[] {
+  const { timetable, timetableRange } = config;
+  if (!timetableRange) return [];
+  const range = { ...timetableRange, last: addDays(timetableRange.last, REPORTED_DAY_COUNT) };
+  const datesByRepeatedYear = groupByKey(
+    listMissingDates(timetable, range),
+    (date) => findRepeatedTimes(config, date)?.repeatedYear,
+  );
+  return [
+    'Other dates, up to a year after the end, get the iqama and Juma of mosque.json and these times:',
+    ...[...datesByRepeatedYear].map(([year, dates]) =>
+      formatReportLine(year ? `repeated from ${year}` : 'calculated', formatDates(dates)),
+    ),
+  ];
+}
+
+export function formatLargestDifferences(config: PrayerConfig, days: DayTimes[]): string[] {
+  const comparisons = days.map((day) => ({
+    ...day,
+    calculatedTimes: calculateDayTimes(config, day.date),
   }));
   const lines = PRAYER_KEYS.flatMap((prayer) => {
     const [largest] = comparisons
-      .map(({ date, day, calculatedTimes }) => ({
+      .map(({ date, times, calculatedTimes }) => ({
         date,
-        minutes: countMinutesBetween(
-          calculatedTimes[prayer],
-          createPrayerInstant(date, prayer, day[prayer], config.timezone),
-        ),
+        minutes: countMinutesBetween(calculatedTimes[prayer], times[prayer]),
       }))
       .sort((left, right) => Math.abs(right.minutes) - Math.abs(left.minutes));
     if (!largest) return [];
-    const signedMinutes = largest.minutes > 0 ? `+${largest.minutes}` : String(largest.minutes);
-    return `  ${prayer.padEnd(8)}${signedMinutes.padStart(4)} min on ${largest.date}`;
+    const sign = largest.minutes > 0 ? '+' : '';
+    return formatReportLine(prayer, `${sign}${largest.minutes} min on ${largest.date}`);
   });
   return ['Largest difference from the calculation:', ...lines];
 }
