@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
-const FEATURES = ['today', 'tracker', 'qibla', 'events', 'more'];
+const FEATURES = ['today', 'tracker', 'qibla', 'events', 'more', 'reminders'];
 
 // Each directory of client/, with the other directories that it may import.
 const ALLOWED_IMPORTS = {

@@ -27,7 +27,6 @@ function createPhoneProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     // Animation timers must not fire between the steps of a test.
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpPhoneTests.ts'],
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/client/services/device/*.test.ts'],
   };

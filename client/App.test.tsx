@@ -2,25 +2,34 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceClock, pressControl, renderApp } from '@test/renderApp';
 
-test('a render error shows a localised recovery screen, and even an unsaved tick survives it', async () => {
-  const services = await renderApp({ preferences: { language: 'de' } });
-  services.storage.failsWrites = true;
-  await pressControl('tab', 'Gebete');
-  await pressControl('checkbox', 'Fadschr');
-  await pressControl('tab', 'Heute');
-
+async function injectRenderError(services) {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const failingMethod = jest
+  const clockSpy = jest
     .spyOn(services.clock, 'getDeviceUtcOffsetMinutes')
     .mockImplementation(() => {
       throw new Error('Injected render error');
     });
   await advanceClock(services, '2027-01-07T10:01:00+01:00');
+  clockSpy.mockRestore();
+}
+
+test('a render error shows a localised recovery screen', async () => {
+  const services = await renderApp({ preferences: { language: 'de' } });
+
+  await injectRenderError(services);
+
   expect(screen.getByText('Etwas ist schiefgelaufen')).toBeVisible();
-  failingMethod.mockRestore();
+});
 
-  await pressControl('button', 'Erneut versuchen');
-  await pressControl('tab', 'Gebete');
+test('an unsaved log entry is still present after a render error', async () => {
+  const services = await renderApp();
+  services.storage.failsWrites = true;
+  await pressControl('tab', 'Tracker');
+  await pressControl('checkbox', 'Fajr');
 
-  expect(screen.getByRole('checkbox', { name: 'Fadschr' })).toBeChecked();
+  await injectRenderError(services);
+  await pressControl('button', 'Retry');
+  await pressControl('tab', 'Tracker');
+
+  expect(screen.getByRole('checkbox', { name: 'Fajr' })).toBeChecked();
 });

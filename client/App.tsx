@@ -1,15 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { RecoveryBoundary } from '@/components/RecoveryBoundary';
+import { TapGuardProvider } from '@/components/tapGuard';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { LayoutDirectionContext, LocalizerContext } from '@/i18n/localizerContext';
 import { AppNavigator } from '@/navigation/AppNavigator';
-import type { AppRuntime } from '@/runtime/createAppRuntime';
+import type { AppRuntime } from '@/runtime/AppRuntime';
+import { loadSettings, startJobs } from '@/runtime/lifecycleJobs';
 import type { Unsubscribe } from '@/services/Unsubscribe';
 import { ColorSchemeContext } from '@/theme/usePalette';
 
@@ -28,7 +29,7 @@ export function App({ runtime, fontLoading, onReady }: Props): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useEffect(() => {
-    void Promise.all([fontLoading, runtime.loadSettings()]).then(() => setIsLoaded(true));
+    void Promise.all([fontLoading, loadSettings(runtime)]).then(() => setIsLoaded(true));
   }, [fontLoading, runtime]);
 
   useEffect(() => {
@@ -37,7 +38,7 @@ export function App({ runtime, fontLoading, onReady }: Props): ReactNode {
     // The jobs wait for the next frame, so that they do not delay the times.
     let stopJobs: Unsubscribe | undefined;
     const frameId = requestAnimationFrame(() => {
-      stopJobs = runtime.startJobs();
+      stopJobs = startJobs(runtime);
     });
     return () => {
       cancelAnimationFrame(frameId);
@@ -52,12 +53,12 @@ export function App({ runtime, fontLoading, onReady }: Props): ReactNode {
         <LayoutDirectionContext value={runtime.services.deviceLocale.getLayoutDirection()}>
           <ColorSchemeContext value={theme === 'system' ? systemScheme : theme}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <GestureHandlerRootView>
-                <StatusBar style="light" />
-                <RecoveryBoundary>
+              <StatusBar style="light" />
+              <RecoveryBoundary>
+                <TapGuardProvider>
                   <AppNavigator />
-                </RecoveryBoundary>
-              </GestureHandlerRootView>
+                </TapGuardProvider>
+              </RecoveryBoundary>
             </SafeAreaProvider>
           </ColorSchemeContext>
         </LayoutDirectionContext>

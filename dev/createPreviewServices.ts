@@ -8,6 +8,7 @@ import { deviceLifecycle } from '@/services/device/deviceLifecycle';
 import { deviceStorage } from '@/services/device/deviceStorage';
 import type { NotificationPermission } from '@/services/ReminderScheduler';
 
+import { browserFilePicker } from './fakes/browserFilePicker';
 import { createBrowserLocale } from './fakes/createBrowserLocale';
 import { createFakeFetch } from './fakes/createFakeFetch';
 import { createPreviewCompass } from './fakes/createPreviewCompass';
@@ -72,6 +73,7 @@ export function createPreviewServices(query: URLSearchParams, config: MosqueConf
       config,
     ),
     calendarExporter: new FakeCalendarExporter(showHandoffToast),
+    filePicker: browserFilePicker,
     printer: new FakePrinter(showPrintPreview),
   };
 }

@@ -3,7 +3,11 @@ import * as fc from 'fast-check';
 import { createRecord } from '@/lib/collections';
 import { CALCULATION_METHODS } from '@/lib/prayer/calculationMethods';
 import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
-import { JUMA_LEAD_MINUTES, LEAD_MINUTES } from '@/lib/reminders/reminderSettings';
+import {
+  JUMA_LEAD_MINUTES,
+  LEAD_MINUTES,
+  SUHUR_LEAD_MINUTES,
+} from '@/lib/reminders/reminderSettings';
 
 import { createTestConfig } from './createTestConfig';
 
@@ -49,4 +53,6 @@ export const reminderSettingsArbitrary = fc.record({
   jumaEnabled: fc.boolean(),
   jumaLeadMinutes: fc.constantFrom(...JUMA_LEAD_MINUTES),
   jumaSittingIndex: fc.nat(2),
+  suhurEnabled: fc.boolean(),
+  suhurLeadMinutes: fc.constantFrom(...SUHUR_LEAD_MINUTES),
 });

@@ -1,7 +1,7 @@
 import { createRecord } from '@/lib/collections';
 import { OBLIGATORY_PRAYERS } from '@/lib/prayer/prayerKeys';
 import { listDates } from '@/lib/time/isoDate';
-import type { PrayerLog } from '@/lib/tracker/prayerLogs';
+import { EMPTY_TRACKER_DATA, type PrayerLog, type PrayerLogs } from '@/lib/tracker/TrackerData';
 
 /** Returns a log in which the day's first doneCount prayers are done. */
 export function createPrayerLog(doneCount = 5, isExcused = false): PrayerLog {
@@ -14,4 +14,8 @@ export function createPrayerLog(doneCount = 5, isExcused = false): PrayerLog {
 
 export function createCompleteLogs(first: string, last: string) {
   return createRecord(listDates({ first, last }), () => createPrayerLog());
+}
+
+export function createTrackerData(logs: PrayerLogs, excusedSince: string | null = null) {
+  return { ...EMPTY_TRACKER_DATA, logs, excusedSince };
 }

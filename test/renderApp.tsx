@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { createAppRuntime } from '@/runtime/createAppRuntime';
@@ -42,8 +43,24 @@ export async function restartApp(services: FakeServices) {
   await renderApp({ services, skipsLanguageSheet: false });
 }
 
+const isTab = (element) => element.props.accessibilityState?.selected !== undefined;
+
+/** On iOS a tab has the role "button", so tabs are told from buttons by their selected state. */
+export function getControl(role: string, name: string | RegExp) {
+  const elements = screen
+    .getAllByRole(role === 'tab' && Platform.OS === 'ios' ? 'button' : role, { name })
+    .filter((element) => isTab(element) === (role === 'tab'));
+  if (elements.length !== 1) {
+    throw new Error(`${elements.length} controls have role ${role} and name ${name}`);
+  }
+  return elements[0];
+}
+
 export async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(screen.getByRole(role, { name }));
+  const control = getControl(role, name);
+  if (/Switch$/.test(control.type)) {
+    await fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+  } else await fireEvent.press(control);
   await runAndSettle();
 }
 

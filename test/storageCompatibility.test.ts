@@ -12,7 +12,7 @@ async function launchWithStorage(values) {
   return launchRuntime(services);
 }
 
-test.each(['preferences', 'reminderSettings', 'prayerLogs', 'qiblaLocation', 'eventCache'])(
+test.each(['preferences', 'reminderSettings', 'qiblaLocation', 'eventCache'])(
   '%s loads every field of format version 1',
   async (storeName) => {
     const { stores } = await launchWithStorage(version1);
@@ -20,3 +20,21 @@ test.each(['preferences', 'reminderSettings', 'prayerLogs', 'qiblaLocation', 'ev
     expect(stores[storeName].getState().data).toMatchObject(version1[`munara.${storeName}`].data);
   },
 );
+
+test('the prayer log loads every entry of format version 1', async () => {
+  const { stores } = await launchWithStorage(version1);
+
+  expect(stores.prayerLogs.getState().data.logs).toEqual(version1['munara.prayerLogs'].data);
+});
+
+test('no value of format version 1 counts as damaged', async () => {
+  const { stores } = await launchWithStorage(version1);
+
+  expect(stores.damagedCopies.getState().data).toEqual({});
+});
+
+test('reminder settings of format version 1 have the Suhur reminder disabled', async () => {
+  const { stores } = await launchWithStorage(version1);
+
+  expect(stores.reminderSettings.getState().data.suhurEnabled).toBe(false);
+});

@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useLocalizer } from '@/i18n/localizerContext';
 import type { ColorToken } from '@/theme/palettes';
@@ -10,6 +17,11 @@ interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
   isCentered?: boolean;
+}
+
+function getIosCenteringStyle(variant: TextVariant): TextStyle {
+  const { iosOffset, maxFontScale } = TEXT_VARIANTS[variant];
+  return { top: iosOffset * Math.min(PixelRatio.getFontScale(), maxFontScale) };
 }
 
 export function AppText({
@@ -28,6 +40,7 @@ export function AppText({
         styles.text,
         TEXT_VARIANTS[variant].style,
         { color: palette[color], writingDirection: textDirection },
+        Platform.OS === 'ios' && getIosCenteringStyle(variant),
         isCentered && styles.centered,
         style,
       ]}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,10 +8,15 @@ import { usePalette } from '@/theme/usePalette';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SwipeArea } from './SwipeArea';
+import { TapGuardOverlay, useTapGuard } from './tapGuard';
+
+/** Every open sheet closes when this value changes. */
+export const SheetCloseSignalContext = createContext<unknown>(null);
 
 interface Props {
   title: string;
-  /** Called for the close button, a tap on the scrim and Android's back button. */
+  /** Called for the close button, a swipe down, a tap on the scrim and Android's back button. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -21,6 +26,15 @@ export function BottomSheet({ title, onClose, children }: Props): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { t } = useLocalizer();
+  const closeSignal = use(SheetCloseSignalContext);
+  const [initialSignal] = useState(closeSignal);
+  const handleCloseSignal = useEffectEvent(onClose);
+
+  useTapGuard(title);
+  useEffect(() => {
+    if (closeSignal !== initialSignal) handleCloseSignal();
+  }, [closeSignal, initialSignal]);
+
   return (
     <Modal
       transparent
@@ -47,24 +61,27 @@ export function BottomSheet({ title, onClose, children }: Props): ReactNode {
           style={[styles.sheet, { backgroundColor: palette.surface }]}
           onAccessibilityEscape={onClose}
         >
-          <View style={[styles.handle, { backgroundColor: palette.divider }]} />
-          <View style={styles.titleRow}>
-            <AppText role="heading" variant="title" isCentered style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              appearance="quiet"
-              onPress={onClose}
-            />
-          </View>
+          <SwipeArea axis="y" onSwipe={(distance) => distance > 0 && onClose()}>
+            <View style={[styles.handle, { backgroundColor: palette.divider }]} />
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="title" isCentered style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                appearance="quiet"
+                onPress={onClose}
+              />
+            </View>
+          </SwipeArea>
           <ScrollView
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
           >
             {children}
           </ScrollView>
         </View>
+        <TapGuardOverlay />
       </View>
     </Modal>
   );

@@ -9,12 +9,14 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import type { Notice } from './Notice';
 import { Surface } from './Surface';
+import { useTapGuard } from './tapGuard';
 import { TextButton } from './TextButton';
 
 export function NoticeBanner({ title, message, action, onDismiss }: Notice): ReactNode {
   const palette = usePalette();
   const { t } = useLocalizer();
 
+  useTapGuard();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);

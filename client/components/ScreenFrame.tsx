@@ -9,6 +9,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useTapGuard } from './tapGuard';
 
 interface Props {
   title: string;
@@ -22,29 +23,27 @@ interface Props {
 export function ScreenFrame({ title, subtitle, headerAction, onBack, children }: Props): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { t } = useLocalizer();
   return (
     <View style={[styles.screen, { backgroundColor: palette.background }]}>
       <LinearGradient
         colors={[palette.header, palette.headerEnd]}
         style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}
       >
-        <View style={styles.buttonSlot}>
-          {onBack && (
-            <IconButton
-              icon="chevron-back"
-              label={t('common.back')}
-              appearance="header"
-              onPress={onBack}
-            />
-          )}
-        </View>
+        <View style={styles.buttonSlot}>{onBack && <BackButton onPress={onBack} />}</View>
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" color="onGreen" isCentered>
+          <AppText
+            role="heading"
+            variant="header"
+            color="onGreen"
+            isCentered
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="caption" color="onHeaderSecondary" isCentered>
+            <AppText variant="cellCaption" color="onHeaderSecondary" isCentered numberOfLines={1}>
               {subtitle}
             </AppText>
           )}
@@ -53,6 +52,20 @@ export function ScreenFrame({ title, subtitle, headerAction, onBack, children }:
       </LinearGradient>
       {children}
     </View>
+  );
+}
+
+/** It mounts and unmounts with a screen that opens over another one. */
+function BackButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useLocalizer();
+  useTapGuard();
+  return (
+    <IconButton
+      icon="chevron-back"
+      label={t('common.back')}
+      appearance="header"
+      onPress={onPress}
+    />
   );
 }
 
@@ -67,5 +80,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.header,
   },
   buttonSlot: { width: MIN_TARGET_SIZE },
-  titles: { flex: 1, justifyContent: 'center', minHeight: 52, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1, justifyContent: 'center', minHeight: 48, paddingHorizontal: SPACING.xs },
 });

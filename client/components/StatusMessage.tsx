@@ -28,7 +28,7 @@ export function StatusMessage({ icon, title, message, children }: Props): ReactN
         ) : (
           <IconTile icon={icon} size={64} isRound />
         )}
-        <AppText role="heading" variant="time" isCentered>
+        <AppText role="heading" variant="subtitle" isCentered>
           {title}
         </AppText>
         {message !== undefined && (

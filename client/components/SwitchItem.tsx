@@ -1,45 +1,42 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
-import { RADIUS } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 import { ListItem, type ListItemContent } from './ListItem';
-import { TapTarget } from './TapTarget';
 
 interface Props extends ListItemContent {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch; the track only shows its state. */
+/** A tap anywhere on the row toggles the switch. A screen reader operates the switch itself. */
 export function SwitchItem({ isOn, onChange, ...content }: Props): ReactNode {
   const palette = usePalette();
   return (
-    <TapTarget
-      role="switch"
-      aria-label={content.label}
-      aria-checked={isOn}
-      accessibilityHint={content.subtitle}
-      onPress={() => onChange(!isOn)}
-    >
-      <ListItem {...content}>
-        <View
-          style={[
-            styles.track,
-            isOn && styles.trackOn,
-            { backgroundColor: isOn ? palette.green : palette.outline },
-          ]}
-        >
-          <View style={[styles.thumb, { backgroundColor: palette.onGreen }]} />
-        </View>
-      </ListItem>
-    </TapTarget>
+    <View style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        style={styles.label}
+      >
+        <ListItem {...content} />
+      </Pressable>
+      <Switch
+        aria-label={content.label}
+        value={isOn}
+        onValueChange={onChange}
+        trackColor={{ false: palette.outline, true: palette.green }}
+        ios_backgroundColor={palette.outline}
+        thumbColor={palette.onGreen}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 46, padding: 3, borderRadius: RADIUS.round },
-  trackOn: { alignItems: 'flex-end' },
-  thumb: { width: 22, height: 22, borderRadius: RADIUS.round },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1, paddingEnd: SPACING.md },
 });

@@ -11,6 +11,7 @@ import { TapTarget } from './TapTarget';
 const APPEARANCES = {
   primary: { background: 'button', border: 'button', foreground: 'onGreen' },
   secondary: { background: 'greenTint', border: 'green', foreground: 'green' },
+  danger: { background: 'danger', border: 'danger', foreground: 'surface' },
 } as const;
 
 interface Props {

@@ -29,8 +29,12 @@ export function createTicksPath(
   ).join('');
 }
 
-/** The arc runs clockwise. */
-export function createArcPath(startDegrees: number, endDegrees: number, radius: number): string {
-  const isOverHalfCircle = calculateDialPoint(endDegrees - startDegrees, radius).x < 0;
-  return `M${formatPoint(startDegrees, radius)}A${radius} ${radius} 0 ${Number(isOverHalfCircle)} 1 ${formatPoint(endDegrees, radius)}`;
+// SVG draws nothing for an arc that ends at its start point.
+const MAX_SWEEP_DEGREES = 359.5;
+
+/** The arc runs clockwise, and is a full circle for sweepDegrees of 360 or more. */
+export function createArcPath(startDegrees: number, sweepDegrees: number, radius: number): string {
+  const endDegrees = startDegrees + Math.min(sweepDegrees, MAX_SWEEP_DEGREES);
+  const largeArcFlag = sweepDegrees > 180 ? 1 : 0;
+  return `M${formatPoint(startDegrees, radius)}A${radius} ${radius} 0 ${largeArcFlag} 1 ${formatPoint(endDegrees, radius)}`;
 }

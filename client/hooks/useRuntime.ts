@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { AppRuntime } from '@/runtime/createAppRuntime';
+import type { AppRuntime } from '@/runtime/AppRuntime';
 
 export const RuntimeContext = createContext<AppRuntime | null>(null);
 

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { HijriDate } from '@/lib/hijri/ummAlQura';
 import { type Direction, getLanguageDirection, type Language } from '@/lib/languages';
+import type { Congregation } from '@/lib/prayer/congregation';
 import { padNumber } from '@/lib/text';
 import { formatClockTime, NOON_MINUTE } from '@/lib/time/clockTime';
 import { getWeekdayIndex, type IsoDate, parseIsoDate } from '@/lib/time/isoDate';
@@ -28,9 +29,15 @@ export interface Localizer extends NumberFormats {
   formatCompactTime: (instant: Date) => string;
   /** Joins several times, such as the Juma sittings. */
   formatTimeList: (instants: Date[]) => string;
+  formatCongregation: (congregation: Congregation) => string;
+  /** dayOffset is the days from today, negative in the past. */
+  formatDayOffset: (dayOffset: number) => string;
   formatDateAndTime: (instant: Date) => string;
   formatDate: (date: IsoDate, style: 'longDate' | 'shortDate' | 'monthAndYear') => string;
-  formatHijriDate: (hijriDate: HijriDate, style?: 'hijriDate' | 'monthAndYear') => string;
+  formatHijriDate: (
+    hijriDate: HijriDate,
+    style?: 'hijriDate' | 'dayAndMonth' | 'monthAndYear',
+  ) => string;
   /** Joins the parts that are present into one visible line. */
   joinCaption: (parts: TextPart[]) => string;
   /** Keeps the order of text in another script, such as a phone number in an Arabic sentence. */
@@ -67,6 +74,19 @@ export function createLocalizer({
     return `${formatCompactTime(instant)} ${t(isBeforeNoon ? 'calendar.beforeNoon' : 'calendar.afterNoon')}`;
   };
 
+  // In Arabic a slash resembles the digit one.
+  const formatTimeList: Localizer['formatTimeList'] = (instants) =>
+    instants.map(formatTimeOfDay).join(language === 'ar' ? ' و ' : ' / ');
+
+  const formatDayOffset: Localizer['formatDayOffset'] = (dayOffset) => {
+    if (dayOffset === 0) return t('common.today');
+    if (dayOffset === 1) return t('common.tomorrow');
+    if (dayOffset === -1) return t('common.yesterday');
+    return t(dayOffset > 0 ? 'calendar.inDays' : 'calendar.daysAgo', {
+      count: Math.abs(dayOffset),
+    });
+  };
+
   const formatDate: Localizer['formatDate'] = (date, style) => {
     const { year, month, day } = parseIsoDate(date);
     const weekday = weekdayNames[getWeekdayIndex(date)];
@@ -81,9 +101,10 @@ export function createLocalizer({
     formatCompactTime,
     formatTimeOfDay,
     formatDate,
-    // In Arabic a slash resembles the digit one.
-    formatTimeList: (instants) =>
-      instants.map(formatTimeOfDay).join(language === 'ar' ? ' و ' : ' / '),
+    formatTimeList,
+    formatCongregation: ({ kind, times }) =>
+      t(`today.congregationAt.${kind}`, { times: formatTimeList(times) }),
+    formatDayOffset,
     formatDateAndTime: (instant) =>
       t('calendar.dateAndTime', {
         date: formatDate(getZonedDate(instant, timezone), 'shortDate'),

@@ -21,12 +21,23 @@ export function createSerialTask(task: () => Promise<void>): () => Promise<void>
 }
 
 /** Returns a function that starts task, or returns the promise of the run that is in progress. */
-export function createSharedTask(task: () => Promise<void>): () => Promise<void> {
-  let activeRun: Promise<void> | null = null;
+export function createSharedTask<Result>(task: () => Promise<Result>): () => Promise<Result> {
+  let activeRun: Promise<Result> | null = null;
   return () => {
     activeRun ??= task().finally(() => {
       activeRun = null;
     });
     return activeRun;
   };
+}
+
+/** Rejects if promise has not settled after timeoutMs. */
+export function applyTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timeout = setTimeout(
+      () => reject(new Error(`No result after timeoutMs=${timeoutMs}`)),
+      timeoutMs,
+    );
+    void promise.then(resolve, reject).finally(() => clearTimeout(timeout));
+  });
 }

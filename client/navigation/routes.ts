@@ -2,18 +2,20 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { CalendarEvent } from '@/lib/events/calendarEvent';
 import type { IsoDate } from '@/lib/time/isoDate';
-import type { DateSelection } from '@/screens/today/useViewedDate';
 
 export type ScreenRoutes = {
-  Today: DateSelection | undefined;
+  Today: { date?: IsoDate } | undefined;
   MonthTable: { date: IsoDate };
   Tracker: undefined;
   TrackerDay: { date: IsoDate };
+  TrackerYear: { selectsRange: boolean } | undefined;
   Qibla: undefined;
   LocalTimes: undefined;
   EventList: undefined;
   EventDetail: { event: CalendarEvent };
   More: undefined;
+  ReminderSettings: undefined;
+  ReminderPause: undefined;
   AppInfo: undefined;
 };
 

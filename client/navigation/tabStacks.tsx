@@ -8,10 +8,13 @@ import { AppInfoScreen } from '@/screens/more/AppInfoScreen';
 import { MoreTabScreen } from '@/screens/more/MoreTabScreen';
 import { LocalTimesScreen } from '@/screens/qibla/LocalTimesScreen';
 import { QiblaFinderScreen } from '@/screens/qibla/QiblaFinderScreen';
+import { ReminderPauseScreen } from '@/screens/reminders/ReminderPauseScreen';
+import { ReminderSettingsScreen } from '@/screens/reminders/ReminderSettingsScreen';
 import { MonthTableScreen } from '@/screens/today/monthTable/MonthTableScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 import { TrackerDayScreen } from '@/screens/tracker/TrackerDayScreen';
 import { TrackerScreen } from '@/screens/tracker/TrackerScreen';
+import { TrackerYearScreen } from '@/screens/tracker/year/TrackerYearScreen';
 
 import type { ScreenRoutes } from './routes';
 
@@ -40,6 +43,7 @@ export function TrackerTab(): ReactNode {
     <TabStack>
       <Stack.Screen name="Tracker" component={TrackerScreen} />
       <Stack.Screen name="TrackerDay" component={TrackerDayScreen} />
+      <Stack.Screen name="TrackerYear" component={TrackerYearScreen} />
     </TabStack>
   );
 }
@@ -66,6 +70,8 @@ export function MoreTab(): ReactNode {
   return (
     <TabStack>
       <Stack.Screen name="More" component={MoreTabScreen} />
+      <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
+      <Stack.Screen name="ReminderPause" component={ReminderPauseScreen} />
       <Stack.Screen name="AppInfo" component={AppInfoScreen} />
     </TabStack>
   );

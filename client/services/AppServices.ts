@@ -4,6 +4,7 @@ import type { Clock } from './Clock';
 import type { CompassSensor } from './CompassSensor';
 import type { DeviceLocale } from './DeviceLocale';
 import type { EventsSource } from './EventsSource';
+import type { FilePicker } from './FilePicker';
 import type { HapticFeedback } from './HapticFeedback';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LinkOpener } from './LinkOpener';
@@ -26,5 +27,6 @@ export interface AppServices {
   postalLookup: PostalLookup;
   eventsSource: EventsSource;
   calendarExporter: CalendarExporter;
+  filePicker: FilePicker;
   printer: Printer;
 }

@@ -14,10 +14,13 @@ export interface PersistedState<Data> {
   data: Data;
   /** While false, data is the default plus the updates that wait for the stored value. */
   isLoaded: boolean;
+  /** The value in the storage, or undefined if that is unknown or invalid. */
+  savedData: Data | undefined;
   error: StorageError | null;
 }
 
 export interface LoadableStore<Data> extends ReadonlyStore<PersistedState<Data>> {
+  format: StorageFormat<Data>;
   /** Loads the stored value if that is outstanding, then saves unsaved changes. Never rejects. */
   syncStorage(): Promise<void>;
 }
@@ -36,10 +39,10 @@ export function createPersistedStore<Data>(
   const { setState, ...store } = createStore<PersistedState<Data>>(() => ({
     data: format.defaultData,
     isLoaded: false,
+    savedData: undefined,
     error: null,
   }));
   const pendingUpdaters: Updater<Data>[] = [];
-  let savedData: Data | undefined;
 
   async function loadState(): Promise<void> {
     const result = await loadStoredData(storage, format);
@@ -47,16 +50,16 @@ export function createPersistedStore<Data>(
       setState({ error: result.status });
       return;
     }
-    if (!result.isRecovered) savedData = result.data;
-    const data = pendingUpdaters.reduce<Data>((current, updater) => updater(current), result.data);
-    setState({ data, isLoaded: true, error: null });
+    let { data } = result;
+    for (const updater of pendingUpdaters) data = updater(data);
+    const savedData = result.isRecovered ? undefined : result.data;
+    setState({ data, savedData, isLoaded: true, error: null });
   }
 
   async function saveData(data: Data): Promise<void> {
     try {
       await storage.saveText(format.key, JSON.stringify(createEnvelope(format, data)));
-      savedData = data;
-      setState({ error: null });
+      setState({ savedData: data, error: null });
     } catch {
       setState({ error: 'writeFailed' });
     }
@@ -64,7 +67,7 @@ export function createPersistedStore<Data>(
 
   const syncStorage = createSerialTask(async () => {
     if (!store.getState().isLoaded) await loadState();
-    const { isLoaded, data } = store.getState();
+    const { isLoaded, data, savedData } = store.getState();
     if (isLoaded && data !== savedData) await saveData(data);
   });
 
@@ -74,7 +77,7 @@ export function createPersistedStore<Data>(
     return syncStorage();
   }
 
-  return { ...store, syncStorage, updateData };
+  return { ...store, format, syncStorage, updateData };
 }
 
 export function updateFields<Data>(

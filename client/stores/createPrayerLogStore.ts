@@ -1,90 +1,69 @@
-import { z } from 'zod/v3';
-
-import { createRecord } from '@/lib/collections';
 import type { MosqueConfig } from '@/lib/config/MosqueConfig';
-import { isoDateField } from '@/lib/fields';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
-import { OBLIGATORY_PRAYERS, type PrayerOnDate } from '@/lib/prayer/prayerKeys';
-import { type IsoDate } from '@/lib/time/isoDate';
-import { getZonedDate } from '@/lib/time/timezone';
-import { getPrayerLog, type PrayerLog, type PrayerLogs, pruneLogs } from '@/lib/tracker/prayerLogs';
+import type { PrayerOnDate } from '@/lib/prayer/prayerKeys';
+import type { DateRange } from '@/lib/time/isoDate';
+import {
+  applyPrayedAction,
+  createEditTime,
+  type EditTime,
+  setDaysExcused,
+  setPrayerDone,
+} from '@/lib/tracker/logEdits';
+import { mergeBackupData } from '@/lib/tracker/mergeLogs';
+import { pruneLogs } from '@/lib/tracker/pruneLogs';
+import { EMPTY_TRACKER_DATA, type TrackerData } from '@/lib/tracker/TrackerData';
 import type { Clock } from '@/services/Clock';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import { createPersistedStore, type LoadableStore } from './createPersistedStore';
-import { recoverValidEntries } from './storageFormat';
+import { PRAYER_LOG_FORMAT } from './prayerLogFormat';
 
-/** Every method ignores a request that would create an entry in the future. */
-export interface PrayerLogStore extends LoadableStore<PrayerLogs> {
+/** The methods that edit the log ignore a prayer or a date in the future. */
+export interface PrayerLogStore extends LoadableStore<TrackerData> {
   setPrayerDone(target: PrayerOnDate, isDone: boolean): Promise<void>;
-  /** Has an effect only the first time for each target. */
   applyPrayedAction(target: PrayerOnDate): Promise<void>;
-  setDayExcused(date: IsoDate, isExcused: boolean): Promise<void>;
+  setDaysExcused(range: DateRange, isExcused: boolean): Promise<void>;
+  mergeBackup(backupData: TrackerData, savedAt: Date): Promise<void>;
   pruneOldEntries(): Promise<void>;
+  deleteAllEntries(): Promise<void>;
 }
-
-const schema = z.record(
-  isoDateField,
-  z.object({
-    done: z.object(createRecord(OBLIGATORY_PRAYERS, () => z.boolean())),
-    isExcused: z.boolean(),
-    handledActions: z.array(z.enum(OBLIGATORY_PRAYERS)),
-    updatedAt: z.string(),
-  }),
-);
 
 export function createPrayerLogStore(
   storage: KeyValueStorage,
   clock: Clock,
   config: MosqueConfig,
 ): PrayerLogStore {
-  const { updateData, ...store } = createPersistedStore<PrayerLogs>(storage, {
-    key: 'munara.prayerLogs',
-    migrations: [],
-    schema,
-    defaultData: {},
-    recoverData: (data) => recoverValidEntries(schema, {}, data),
-  });
-
-  function getToday(): IsoDate {
-    return getZonedDate(clock.getNow(), config.timezone);
-  }
+  const { updateData, ...store } = createPersistedStore(storage, PRAYER_LOG_FORMAT);
 
   function isInFuture({ date, prayer }: PrayerOnDate): boolean {
     return getDayTimes(config, date).times[prayer] > clock.getNow();
   }
 
-  function updateLog(
-    date: IsoDate,
-    getChanges: (log: PrayerLog) => Partial<PrayerLog>,
-  ): Promise<void> {
-    const updatedAt = clock.getNow().toISOString();
-    return updateData((logs) => {
-      const log = getPrayerLog(logs, date);
-      return { ...logs, [date]: { ...log, ...getChanges(log), updatedAt } };
-    });
+  function editData(applyEdit: (data: TrackerData, time: EditTime) => TrackerData): Promise<void> {
+    const time = createEditTime(clock.getNow(), config.timezone);
+    return updateData((data) => applyEdit(data, time));
   }
 
   return {
     ...store,
     async setPrayerDone(target, isDone) {
       if (isDone && isInFuture(target)) return;
-      await updateLog(target.date, ({ done }) => ({ done: { ...done, [target.prayer]: isDone } }));
+      await editData((data, time) => setPrayerDone(data, target, isDone, time));
     },
-    async applyPrayedAction({ date, prayer }) {
-      if (isInFuture({ date, prayer })) return;
-      await updateLog(date, ({ done, handledActions }) =>
-        handledActions.includes(prayer)
-          ? {}
-          : { done: { ...done, [prayer]: true }, handledActions: [...handledActions, prayer] },
+    async applyPrayedAction(target) {
+      if (!isInFuture(target)) {
+        await editData((data, time) => applyPrayedAction(data, target, time));
+      }
+    },
+    setDaysExcused: (range, isExcused) =>
+      editData((data, time) => setDaysExcused(data, range, isExcused, time)),
+    mergeBackup(backupData, savedAt) {
+      const saveTime = createEditTime(savedAt, config.timezone);
+      return editData((data, { today }) =>
+        pruneLogs(mergeBackupData(data, backupData, saveTime), today),
       );
     },
-    async setDayExcused(date, isExcused) {
-      if (date <= getToday()) await updateLog(date, () => ({ isExcused }));
-    },
-    pruneOldEntries() {
-      const today = getToday();
-      return updateData((logs) => pruneLogs(logs, today));
-    },
+    pruneOldEntries: () => editData((data, { today }) => pruneLogs(data, today)),
+    deleteAllEntries: () => updateData(() => EMPTY_TRACKER_DATA),
   };
 }

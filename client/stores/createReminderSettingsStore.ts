@@ -6,6 +6,7 @@ import {
   JUMA_LEAD_MINUTES,
   LEAD_MINUTES,
   type ReminderSettings,
+  SUHUR_LEAD_MINUTES,
 } from '@/lib/reminders/reminderSettings';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
@@ -18,6 +19,8 @@ const schema = z.object({
   jumaEnabled: z.boolean().nullable(),
   jumaLeadMinutes: createChoiceSchema(JUMA_LEAD_MINUTES),
   jumaSittingIndex: z.number().int().min(0),
+  suhurEnabled: z.boolean(),
+  suhurLeadMinutes: createChoiceSchema(SUHUR_LEAD_MINUTES),
 });
 
 const defaultData: ReminderSettings = {
@@ -26,6 +29,8 @@ const defaultData: ReminderSettings = {
   jumaEnabled: null,
   jumaLeadMinutes: 60,
   jumaSittingIndex: 0,
+  suhurEnabled: false,
+  suhurLeadMinutes: 60,
 };
 
 function recoverData(data: unknown): ReminderSettings {
@@ -39,7 +44,7 @@ export function createReminderSettingsStore(
 ): PersistedStore<ReminderSettings> {
   return createPersistedStore(storage, {
     key: 'munara.reminderSettings',
-    migrations: [],
+    migrations: [(settings) => ({ ...settings, suhurEnabled: false, suhurLeadMinutes: 60 })],
     schema,
     defaultData,
     recoverData,

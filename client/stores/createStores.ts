@@ -5,19 +5,23 @@ import type { ReminderSettings } from '@/lib/reminders/reminderSettings';
 import type { QiblaLocation } from '@/lib/travel/QiblaLocation';
 import type { AppServices } from '@/services/AppServices';
 
+import { createDamagedCopyStore, type DamagedCopyStore } from './createDamagedCopyStore';
 import { createEventCacheStore } from './createEventCacheStore';
 import type { LoadableStore, PersistedStore, StorageError } from './createPersistedStore';
 import { createPrayerLogStore, type PrayerLogStore } from './createPrayerLogStore';
 import { createPreferencesStore, type Preferences } from './createPreferencesStore';
 import { createQiblaLocationStore } from './createQiblaLocationStore';
 import { createReminderSettingsStore } from './createReminderSettingsStore';
+import { createReminderStateStore, type ReminderState } from './createReminderStateStore';
 
 export interface Stores {
   preferences: PersistedStore<Preferences>;
   reminderSettings: PersistedStore<ReminderSettings>;
+  reminderState: PersistedStore<ReminderState>;
   prayerLogs: PrayerLogStore;
   qiblaLocation: PersistedStore<QiblaLocation | null>;
   eventCache: PersistedStore<EventCache | null>;
+  damagedCopies: DamagedCopyStore;
 }
 
 export function createStores(
@@ -27,9 +31,11 @@ export function createStores(
   return {
     preferences: createPreferencesStore(storage, getDefaultLanguage(deviceLocale.getLanguageTag())),
     reminderSettings: createReminderSettingsStore(storage),
+    reminderState: createReminderStateStore(storage),
     prayerLogs: createPrayerLogStore(storage, clock, config),
     qiblaLocation: createQiblaLocationStore(storage),
     eventCache: createEventCacheStore(storage),
+    damagedCopies: createDamagedCopyStore(storage),
   };
 }
 

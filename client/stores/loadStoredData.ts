@@ -2,6 +2,7 @@ import { parse as parsePartialJson } from 'partial-json';
 
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
+import { saveDamagedCopy } from './damagedCopies';
 import { parseEnvelope, type StorageFormat } from './storageFormat';
 
 type LoadResult<Data> =
@@ -14,15 +15,6 @@ export function parseOrUndefined(parseText: (text: string) => unknown, text: str
     return parseText(text);
   } catch {
     return undefined;
-  }
-}
-
-/** Uses the first free index, so an earlier copy is never replaced. */
-async function saveDamagedCopy(storage: KeyValueStorage, key: string, text: string): Promise<void> {
-  for (let index = 1; ; index += 1) {
-    const copyKey = `${key}.backup${index}`;
-    const existingText = await storage.loadText(copyKey);
-    if (existingText === null || existingText === text) return storage.saveText(copyKey, text);
   }
 }
 

@@ -2,7 +2,7 @@ import { PALETTES } from './palettes';
 
 const NEUTRAL_BACKGROUNDS = ['background', 'surface', 'mutedSurface', 'greenTint', 'goldTint'];
 const BACKGROUNDS_BY_TEXT_COLOR = {
-  text: NEUTRAL_BACKGROUNDS,
+  text: [...NEUTRAL_BACKGROUNDS, 'count1', 'count2', 'count3', 'count4'],
   secondaryText: NEUTRAL_BACKGROUNDS,
   green: NEUTRAL_BACKGROUNDS,
   danger: ['background', 'surface'],

@@ -4,9 +4,12 @@ interface TextVariantDefinition {
   style: { fontFamily: string; fontSize: number; lineHeight: number };
   /** Limits the system font scale for text that is large or bold already, or sits in a grid. */
   maxFontScale: number;
+  /** How far iOS draws the text above the centre of a line that is lower than the font's own. */
+  iosOffset: number;
 }
 
-// Cairo's natural line box is 1.87 em. 1.6 em is denser and still holds Arabic descenders.
+const FONT_LINE_HEIGHT_EM = 1.874;
+// Lower than Cairo's own line box, and still high enough for Arabic descenders.
 const LINE_HEIGHT_EM = 1.6;
 const DENSE_LINE_HEIGHT_EM = 1.5;
 
@@ -17,21 +20,30 @@ function createVariant(
   lineHeightEm = LINE_HEIGHT_EM,
 ): TextVariantDefinition {
   const lineHeight = Math.round(fontSize * lineHeightEm);
-  return { style: { fontFamily: FONT_FAMILY[weight], fontSize, lineHeight }, maxFontScale };
+  return {
+    style: { fontFamily: FONT_FAMILY[weight], fontSize, lineHeight },
+    maxFontScale,
+    iosOffset: (fontSize * FONT_LINE_HEIGHT_EM - lineHeight) / 2,
+  };
 }
 
 export const TEXT_VARIANTS = {
   ringCount: createVariant('bold', 52, 1.1),
   bearing: createVariant('bold', 48, 1.2),
-  headline: createVariant('bold', 30, 1.15),
+  headline: createVariant('bold', 30, 1.15, DENSE_LINE_HEIGHT_EM),
+  nextTime: createVariant('bold', 22, 2, DENSE_LINE_HEIGHT_EM),
+  countdown: createVariant('bold', 20, 1.6, DENSE_LINE_HEIGHT_EM),
   title: createVariant('bold', 20, 1.4),
-  time: createVariant('bold', 17, 1.6),
+  header: createVariant('bold', 19, 1.1),
+  time: createVariant('bold', 17, 2, DENSE_LINE_HEIGHT_EM),
+  subtitle: createVariant('bold', 17, 1.6),
   name: createVariant('bold', 16, 1.6),
   label: createVariant('bold', 15, 1.7),
   body: createVariant('regular', 15),
   section: createVariant('bold', 14, 1.8),
   caption: createVariant('regular', 12),
-  badge: createVariant('bold', 12),
+  rowCaption: createVariant('regular', 13, 1.5, DENSE_LINE_HEIGHT_EM),
+  badge: createVariant('bold', 12, 1.6),
   cell: createVariant('regular', 13, 1.1),
   cellStrong: createVariant('bold', 13, 1.1),
   cellCaption: createVariant('regular', 12, 1.1, DENSE_LINE_HEIGHT_EM),

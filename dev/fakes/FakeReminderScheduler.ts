@@ -2,6 +2,7 @@ import type { Clock } from '@/services/Clock';
 import type {
   NotificationLabels,
   NotificationPermission,
+  ReminderChannel,
   ReminderNotification,
   ReminderResponse,
   ReminderScheduler,
@@ -15,10 +16,12 @@ export class FakeReminderScheduler implements ReminderScheduler {
   promptAnswer: NotificationPermission = 'granted';
   promptCount = 0;
   hasExactAlarms = true;
+  mutedChannels: ReminderChannel[] = [];
   labels: NotificationLabels | null = null;
   /** Delivered on each subscription, as when Android restores the intent that launched the app. */
   launchResponse: ReminderResponse | null = null;
   readonly responses = new Emitter<ReminderResponse>();
+  readonly deliveries = new Emitter();
   private readonly notifications = new Map<string, ReminderNotification>();
 
   constructor(private readonly clock: Clock) {}
@@ -50,6 +53,14 @@ export class FakeReminderScheduler implements ReminderScheduler {
     this.hasExactAlarms = true;
   }
 
+  async listMutedChannels(): Promise<ReminderChannel[]> {
+    return this.mutedChannels;
+  }
+
+  async listPendingIds(): Promise<string[]> {
+    return this.listPending().map(({ notificationId }) => notificationId);
+  }
+
   async registerLabels(labels: NotificationLabels): Promise<void> {
     this.labels = labels;
   }
@@ -64,8 +75,16 @@ export class FakeReminderScheduler implements ReminderScheduler {
     this.notifications.set(notification.notificationId, notification);
   }
 
+  async cancelNotification(notificationId: string): Promise<void> {
+    this.notifications.delete(notificationId);
+  }
+
   async cancelAll(): Promise<void> {
     this.notifications.clear();
+  }
+
+  subscribeToDeliveries(listener: () => void): Unsubscribe {
+    return this.deliveries.addListener(listener);
   }
 
   subscribeToResponses(listener: (response: ReminderResponse) => void): Unsubscribe {

@@ -24,7 +24,7 @@ test("acceptance check 2, countdown rollover: after Isha the target is the next 
 
   await advanceClock(services, '2027-01-07T18:09:00+01:00');
 
-  expect(screen.getByLabelText('Fajr, 06:10, Tomorrow 06:09, Next prayer')).toBeVisible();
+  expect(screen.getByLabelText('Fajr, Tomorrow, 06:09, Next prayer')).toBeVisible();
   expect(screen.getByRole('timer')).toHaveTextContent(/^12:00:00/);
 });
 

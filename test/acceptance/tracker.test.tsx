@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp, restartApp } from '@test/renderApp';
 
-test('acceptance check 6, tracker tick: Fajr and Dhuhr give 2/5, also after a restart', async () => {
+test('acceptance check 6, tracker entry: Fajr and Dhuhr give 2/5, also after a restart', async () => {
   const services = await renderApp({ now: '2027-01-07T13:00:00+01:00' });
   await pressControl('tab', 'Tracker');
 
@@ -15,5 +15,5 @@ test('acceptance check 6, tracker tick: Fajr and Dhuhr give 2/5, also after a re
   await restartApp(services);
   await pressControl('tab', 'Tracker');
 
-  expect(screen.getByRole('button', { name: /^Today/ })).toHaveTextContent(/2\/5/);
+  expect(screen.getByRole('button', { name: /^Today, / })).toHaveTextContent(/2\/5/);
 });

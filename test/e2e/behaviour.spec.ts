@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { listNavigationSteps } from './navigationSteps';
 import { openPreview } from './preview';
 
-test('acceptance check 6, tracker tick: Fajr and Dhuhr give 2/5 across a reload', async ({
+test('acceptance check 6, tracker entry: Fajr and Dhuhr give 2/5 across a reload', async ({
   page,
 }) => {
   await openPreview(page, 'en', { now: '2027-01-07T13:00:00+01:00' });
@@ -96,7 +96,7 @@ test("the reminders do not depend on the phone's timezone", async ({ browser }) 
 
   const berlinReminders = await listReminders('Europe/Berlin');
 
-  expect(berlinReminders).toHaveLength(8);
+  expect(berlinReminders).toHaveLength(19);
   expect(await listReminders('America/Los_Angeles')).toEqual(berlinReminders);
 });
 

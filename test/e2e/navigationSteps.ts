@@ -31,7 +31,7 @@ export function listNavigationSteps(page: Page, language: Language): NavigationS
     { screenName: 'another day', control: findButton(t('holidays.ramadanStart.name')) },
     { screenName: 'month table', control: findButton(t('month.title')) },
     { screenName: 'Tracker', control: findControl('tab', t('tabs.tracker')) },
-    { screenName: 'Tracker after a tick', control: findControl('checkbox', t('prayers.fajr')) },
+    { screenName: 'Tracker after an entry', control: findControl('checkbox', t('prayers.fajr')) },
     { screenName: 'tracker day', control: page.getByRole('button').last() },
     { screenName: 'Qibla', control: findControl('tab', t('tabs.qibla')) },
     { screenName: 'place search', control: findButton(t('location.change')) },

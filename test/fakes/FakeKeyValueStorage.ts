@@ -22,4 +22,14 @@ export class FakeKeyValueStorage implements KeyValueStorage {
     if (this.failsWrites) throw new Error(`Injected write failure for key ${key}`);
     this.texts.set(key, text);
   }
+
+  async deleteText(key: string) {
+    if (this.failsWrites) throw new Error(`Injected delete failure for key ${key}`);
+    this.texts.delete(key);
+  }
+
+  async listKeys() {
+    if (this.failsReads) throw new Error('Injected failure of listKeys');
+    return [...this.texts.keys()];
+  }
 }

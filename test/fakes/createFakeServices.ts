@@ -5,6 +5,7 @@ import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClock } from './FakeClock';
 import { FakeDeviceLocale } from './FakeDeviceLocale';
 import { FakeEventsSource } from './FakeEventsSource';
+import { FakeFilePicker } from './FakeFilePicker';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { FakeCalendarExporter } from '../../dev/fakes/FakeCalendarExporter';
 import { FakeCompassSensor } from '../../dev/fakes/FakeCompassSensor';
@@ -35,6 +36,7 @@ export function createFakeServices(now = '2027-01-07T10:00:00+01:00') {
     postalLookup: createFakePostalLookup(),
     eventsSource: new FakeEventsSource(),
     calendarExporter: new FakeCalendarExporter(),
+    filePicker: new FakeFilePicker(),
     printer: new FakePrinter(),
   } satisfies AppServices;
 }

@@ -22,3 +22,8 @@ export function findCongregation(day: DayTimes, prayer: PrayerKey): Congregation
   const iqama = day.iqamas[prayer];
   return iqama ? { kind: 'iqama', times: [iqama.time] } : null;
 }
+
+/** times must be in chronological order. */
+export function findNextTime(times: Date[], now: Date): Date | undefined {
+  return times.find((time) => time > now);
+}

@@ -1,5 +1,5 @@
 import { calculatePrayerPeriod } from '@/lib/prayer/prayerPeriod';
-import { createCompleteLogs, createPrayerLog } from '@test/createPrayerLog';
+import { createCompleteLogs, createPrayerLog, createTrackerData } from '@test/createPrayerLog';
 import { createTestConfig } from '@test/createTestConfig';
 
 import { calculateStatistics } from './calculateStatistics';
@@ -7,7 +7,10 @@ import { calculateStatistics } from './calculateStatistics';
 const SIX_COMPLETE_DAYS = createCompleteLogs('2027-01-01', '2027-01-06');
 
 function calculateStatisticsAt(logs, now = '2027-01-07T15:00:00+01:00') {
-  return calculateStatistics(logs, calculatePrayerPeriod(createTestConfig(), new Date(now)));
+  return calculateStatistics(
+    createTrackerData(logs),
+    calculatePrayerPeriod(createTestConfig(), new Date(now)),
+  );
 }
 
 test('an unfinished today breaks neither the streak nor a rate', () => {
@@ -60,4 +63,24 @@ test('a rate covers today and the 29 days before it', () => {
 
 test('an entry after today is ignored', () => {
   expect(calculateStatisticsAt({ '2027-01-08': createPrayerLog() })).toBeNull();
+});
+
+test('excusing a complete day does not lower the streak', () => {
+  const logs = { ...SIX_COMPLETE_DAYS, '2027-01-05': createPrayerLog(5, true) };
+
+  expect(calculateStatisticsAt(logs).currentStreakDays).toBe(6);
+});
+
+test.each([
+  ['before an Isha after midnight', '00:05', 9],
+  ['after that Isha', '00:55', 0],
+])("without yesterday's Maghrib, the streak %s (%s) is %i", (_, time, expectedDays) => {
+  const logs = {
+    ...createCompleteLogs('2027-07-12', '2027-07-20'),
+    '2027-07-21': createPrayerLog(3),
+  };
+
+  expect(calculateStatisticsAt(logs, `2027-07-22T${time}+02:00`).currentStreakDays).toBe(
+    expectedDays,
+  );
 });

@@ -3,14 +3,15 @@ import { OBLIGATORY_PRAYERS, type ObligatoryPrayer } from '@/lib/prayer/prayerKe
 import type { PrayerPeriod } from '@/lib/prayer/prayerPeriod';
 import { isInRange, type IsoDate, listDates } from '@/lib/time/isoDate';
 
+import { listOvernightPrayers } from './listOvernightPrayers';
 import {
   countDonePrayers,
+  findFirstLoggedDate,
   getPrayerLog,
   getRecentRange,
   HISTORY_DAYS,
-  type PrayerLogs,
-  RETENTION_DAYS,
 } from './prayerLogs';
+import type { TrackerData } from './TrackerData';
 
 export interface TrackerStatistics {
   currentStreakDays: number;
@@ -21,57 +22,55 @@ export interface TrackerStatistics {
   rates: Record<ObligatoryPrayer, number | null>;
 }
 
-/** A pending prayer can still be prayed, so it counts neither as done nor as missed. */
-type Outcome = 'done' | 'pending' | 'missed';
+/** A prayer is exempt while it can still be prayed, and on an excused day. */
+type Outcome = 'done' | 'exempt' | 'missed';
 
 function calculateRate(outcomes: Outcome[]): number | null {
-  const decidedCount = outcomes.filter((outcome) => outcome !== 'pending').length;
+  const dueCount = outcomes.filter((outcome) => outcome !== 'exempt').length;
   const doneCount = outcomes.filter((outcome) => outcome === 'done').length;
-  return decidedCount === 0 ? null : doneCount / decidedCount;
+  return dueCount === 0 ? null : doneCount / dueCount;
 }
 
-/** Returns null if no prayer is logged. Excused days and days before the first entry are skipped. */
+/** Returns null if no prayer is logged. Days before the first entry are skipped. */
 export function calculateStatistics(
-  logs: PrayerLogs,
-  { today, previous }: PrayerPeriod,
+  data: TrackerData,
+  period: PrayerPeriod,
 ): TrackerStatistics | null {
-  const retainedRange = getRecentRange(today, RETENTION_DAYS);
-  const entries = Object.entries(logs).filter(
-    ([date, log]) => isInRange(date, retainedRange) && countDonePrayers(log) > 0,
-  );
-  const [firstDate] = entries.map(([date]) => date).sort();
-  if (firstDate === undefined) return null;
+  const { today, previous } = period;
+  const dates = listDates({ first: findFirstLoggedDate(data, today) ?? today, last: today });
+  const overnightPrayers = listOvernightPrayers(period);
 
   function getOutcome(date: IsoDate, prayer: ObligatoryPrayer): Outcome {
-    if (getPrayerLog(logs, date).done[prayer]) return 'done';
-    // Until Fajr, previous.date is yesterday.
-    return date === today || (date === previous.date && prayer === 'isha') ? 'pending' : 'missed';
+    const { done, isExcused } = getPrayerLog(data, date);
+    if (done[prayer]) return 'done';
+    const isOpen = date === today || (date === previous.date && overnightPrayers.includes(prayer));
+    return isOpen || isExcused ? 'exempt' : 'missed';
   }
 
-  const countedDates = listDates({ first: firstDate, last: today }).filter(
-    (date) => !getPrayerLog(logs, date).isExcused,
-  );
   let currentStreakDays = 0;
   let longestStreakDays = 0;
   let completeDayCount = 0;
-  for (const date of countedDates) {
-    const outcomes = OBLIGATORY_PRAYERS.map((prayer) => getOutcome(date, prayer));
-    if (outcomes.includes('missed')) {
-      currentStreakDays = 0;
-    } else if (!outcomes.includes('pending')) {
+  let loggedPrayerCount = 0;
+  for (const date of dates) {
+    const doneCount = countDonePrayers(getPrayerLog(data, date));
+    loggedPrayerCount += doneCount;
+    if (doneCount === OBLIGATORY_PRAYERS.length) {
       completeDayCount += 1;
       currentStreakDays += 1;
       longestStreakDays = Math.max(longestStreakDays, currentStreakDays);
+    } else if (OBLIGATORY_PRAYERS.some((prayer) => getOutcome(date, prayer) === 'missed')) {
+      currentStreakDays = 0;
     }
   }
+  if (loggedPrayerCount === 0) return null;
 
   const rateRange = getRecentRange(today, HISTORY_DAYS);
-  const rateDates = countedDates.filter((date) => isInRange(date, rateRange));
+  const rateDates = dates.filter((date) => isInRange(date, rateRange));
   return {
     currentStreakDays,
     longestStreakDays,
     completeDayCount,
-    loggedPrayerCount: entries.reduce((sum, [, log]) => sum + countDonePrayers(log), 0),
+    loggedPrayerCount,
     rates: createRecord(OBLIGATORY_PRAYERS, (prayer) =>
       calculateRate(rateDates.map((date) => getOutcome(date, prayer))),
     ),

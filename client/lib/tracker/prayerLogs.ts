@@ -1,20 +1,12 @@
 import { createRecord } from '@/lib/collections';
-import { OBLIGATORY_PRAYERS, type ObligatoryPrayer } from '@/lib/prayer/prayerKeys';
-import { addDays, type DateRange, type IsoDate } from '@/lib/time/isoDate';
+import { OBLIGATORY_PRAYERS } from '@/lib/prayer/prayerKeys';
+import { addDays, type DateRange, isInRange, type IsoDate } from '@/lib/time/isoDate';
 
-export interface PrayerLog {
-  done: Record<ObligatoryPrayer, boolean>;
-  isExcused: boolean;
-  /** The prayers whose "Prayed" action was handled; Android can deliver one again. */
-  handledActions: ObligatoryPrayer[];
-  /** An ISO datetime. */
-  updatedAt: string;
-}
-
-export type PrayerLogs = Record<IsoDate, PrayerLog>;
+import type { PrayerLog, PrayerLogs, TrackerData } from './TrackerData';
 
 export const RETENTION_DAYS = 365;
 export const HISTORY_DAYS = 30;
+export const MAX_EXCUSE_DAYS = 60;
 
 const EMPTY_LOG: PrayerLog = {
   done: createRecord(OBLIGATORY_PRAYERS, () => false),
@@ -22,13 +14,30 @@ const EMPTY_LOG: PrayerLog = {
   handledActions: [],
   updatedAt: '',
 };
+const EXCUSED_LOG: PrayerLog = { ...EMPTY_LOG, isExcused: true };
 
-export function getPrayerLog(logs: PrayerLogs, date: IsoDate): PrayerLog {
-  return logs[date] ?? EMPTY_LOG;
+/** Returns the dates that an excuse covers unless the member ends it. */
+export function getExcuseRange(excusedSince: IsoDate): DateRange {
+  return { first: excusedSince, last: addDays(excusedSince, MAX_EXCUSE_DAYS - 1) };
+}
+
+/** date must not be after today. */
+export function getPrayerLog({ logs, excusedSince }: TrackerData, date: IsoDate): PrayerLog {
+  const log = logs[date];
+  if (log) return log;
+  return excusedSince && isInRange(date, getExcuseRange(excusedSince)) ? EXCUSED_LOG : EMPTY_LOG;
 }
 
 export function countDonePrayers({ done }: PrayerLog): number {
   return OBLIGATORY_PRAYERS.filter((prayer) => done[prayer]).length;
+}
+
+/** Returns the dates whose entry has a prayer or is excused, in chronological order. */
+export function listLoggedDates(logs: PrayerLogs): IsoDate[] {
+  return Object.entries(logs)
+    .filter(([, log]) => log.isExcused || countDonePrayers(log) > 0)
+    .map(([date]) => date)
+    .sort();
 }
 
 /** Returns the dayCount days that end with today. */
@@ -36,14 +45,8 @@ export function getRecentRange(today: IsoDate, dayCount: number): DateRange {
   return { first: addDays(today, 1 - dayCount), last: today };
 }
 
-/**
- * Removes the entries before the retention period. Entries after today stay, since the clock may
- * have been set back. If no entry would remain, the clock may be years ahead, so all of them stay.
- */
-export function pruneLogs(logs: PrayerLogs, today: IsoDate): PrayerLogs {
-  const { first } = getRecentRange(today, RETENTION_DAYS);
-  const entries = Object.entries(logs);
-  const retainedEntries = entries.filter(([date]) => date >= first);
-  if (retainedEntries.length === 0 || retainedEntries.length === entries.length) return logs;
-  return Object.fromEntries(retainedEntries);
+/** No prayer before this date counts as missed. Returns null for an empty log. */
+export function findFirstLoggedDate(data: TrackerData, today: IsoDate): IsoDate | null {
+  const retainedRange = getRecentRange(today, RETENTION_DAYS);
+  return listLoggedDates(data.logs).find((date) => isInRange(date, retainedRange)) ?? null;
 }

@@ -5,11 +5,10 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { ChoicePills } from '@/components/ChoicePills';
 import { TextButton } from '@/components/TextButton';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useStoredSettings } from '@/hooks/useStoredSettings';
 import { useLayoutDirection, useLocalizer } from '@/i18n/localizerContext';
 import { getLanguageDirection, type Language, LANGUAGE_NAMES, LANGUAGES } from '@/lib/languages';
 import { findStorageError, syncAllStores } from '@/stores/createStores';
-
-import { useStoredSettings } from './useStoredSettings';
 
 interface Props {
   onClose: () => void;

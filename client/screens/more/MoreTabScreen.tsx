@@ -11,6 +11,7 @@ import { useReminderNotice } from '@/hooks/useReminderNotice';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 
+import { BackupGroup } from './backup/BackupGroup';
 import { BankTransferItem } from './BankTransferItem';
 import { IdentityBanner } from './IdentityBanner';
 import { PreferencesGroup } from './PreferencesGroup';
@@ -35,6 +36,7 @@ export function MoreTabScreen(): ReactNode {
         )}
         <ReminderSettingsGroup />
         <PreferencesGroup />
+        <BackupGroup />
         <ListGroup title={t('about.section')}>
           <LinkItem
             icon="information-circle-outline"

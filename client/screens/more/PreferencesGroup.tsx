@@ -1,33 +1,31 @@
 import { type ReactNode, useState } from 'react';
 
+import { ChoiceItem } from '@/components/ChoiceItem';
 import { LinkItem } from '@/components/LinkItem';
 import { ListGroup } from '@/components/ListGroup';
 import { SwitchItem } from '@/components/SwitchItem';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { usePrayerPeriod } from '@/hooks/usePrayerPeriod';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useStoredSettings } from '@/hooks/useStoredSettings';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
 import { LANGUAGE_NAMES } from '@/lib/languages';
 import { HIJRI_ADJUSTMENTS, THEME_CHOICES } from '@/stores/createPreferencesStore';
 
-import { ChoiceItem } from './ChoiceItem';
 import { LanguageSheet } from './LanguageSheet';
-import { useStoredSettings } from './useStoredSettings';
 
 export function PreferencesGroup(): ReactNode {
   const [preferences, changePreferences] = useStoredSettings(useRuntime().stores.preferences);
-  const { t, formatHijriDate, formatSignedNumber, joinCaption } = useLocalizer();
+  const { t, formatHijriDate, formatSignedNumber } = useLocalizer();
   const calendar = useHijriCalendar();
   const { today } = usePrayerPeriod();
   const [isLanguageOpen, setIsLanguageOpen] = useState(false);
 
   // Each choice shows the date that it gives, so the member need not guess the sign's meaning.
   function formatAdjustment(hijriAdjust: number): string {
-    return joinCaption([
-      formatSignedNumber(hijriAdjust),
-      formatHijriDate(calculateHijriDate({ ...calendar, hijriAdjust }, today)),
-    ]);
+    const hijriDate = calculateHijriDate({ ...calendar, hijriAdjust }, today);
+    return `${formatHijriDate(hijriDate, 'dayAndMonth')} (${formatSignedNumber(hijriAdjust)})`;
   }
 
   return (

@@ -5,17 +5,19 @@ import { ListItem } from '@/components/ListItem';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
+import { isDailySubject } from '@/lib/reminders/reminderSettings';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { getZonedDate } from '@/lib/time/timezone';
 
 /** Shows what the system has accepted, so the member can verify the reminders. */
 export function ReminderScheduleItem(): ReactNode {
-  const { config, reminders } = useRuntime();
+  const { config, reminderSchedule } = useRuntime();
   const { t, formatDate, formatDateAndTime, joinCaption } = useLocalizer();
   const now = useCurrentTime(MINUTE_MS);
-  const scheduled = useStore(reminders.status, (status) => status.scheduled);
+  const scheduled = useStore(reminderSchedule.status, (status) => status.scheduled);
   const next = scheduled.find(({ fireAt }) => fireAt > now);
-  const last = scheduled.at(-1);
+  // The daily reminders end first, so a later Juma or Suhur must not stand for them.
+  const last = scheduled.findLast(({ subject }) => isDailySubject(subject)) ?? scheduled.at(-1);
 
   if (!next || !last) {
     return (

@@ -1,41 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ChoiceItem } from '@/components/ChoiceItem';
+import { LinkItem } from '@/components/LinkItem';
 import { ListGroup } from '@/components/ListGroup';
 import { SwitchItem } from '@/components/SwitchItem';
-import { useCanNotify } from '@/hooks/useCanNotify';
-import { usePrayerPeriod } from '@/hooks/usePrayerPeriod';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useReminderSwitch } from '@/hooks/useReminderSwitch';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useStoredSettings } from '@/hooks/useStoredSettings';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { createRange } from '@/lib/collections';
-import { getDayTimes } from '@/lib/prayer/getDayTimes';
+import { listUpcomingSittings } from '@/lib/prayer/listUpcomingSittings';
 import {
   getJumaSittingIndex,
   JUMA_LEAD_MINUTES,
   LEAD_MINUTES,
 } from '@/lib/reminders/reminderSettings';
-import { getNextFriday } from '@/lib/time/isoDate';
+import { MINUTE_MS } from '@/lib/time/durations';
 
-import { ChoiceItem } from './ChoiceItem';
 import { ReminderScheduleItem } from './ReminderScheduleItem';
-import { useStoredSettings } from './useStoredSettings';
 
 export function ReminderSettingsGroup(): ReactNode {
-  const { config, reminders, services, stores } = useRuntime();
+  const navigation = useNavigation();
+  const { config, stores } = useRuntime();
   const { t, formatTimeOfDay } = useLocalizer();
   const [settings, changeSettings] = useStoredSettings(stores.reminderSettings);
-  const canNotify = useCanNotify();
-  const { today } = usePrayerPeriod();
-  const sittingLabels = getDayTimes(config, getNextFriday(today)).jumaSittings.map(({ time }) =>
-    formatTimeOfDay(time),
-  );
+  const jumaSwitch = useReminderSwitch('juma');
+  const now = useCurrentTime(MINUTE_MS);
+  const sittingLabels = listUpcomingSittings(config, now).map(({ time }) => formatTimeOfDay(time));
 
   function formatLeadTime(count: number): string {
     return count === 0 ? t('reminders.atStart') : t('reminders.minutesBefore', { count });
-  }
-
-  function setJumaEnabled(isEnabled: boolean): void {
-    services.haptics.playLightImpact();
-    void reminders.setJumaEnabled(isEnabled);
   }
 
   return (
@@ -49,12 +45,7 @@ export function ReminderSettingsGroup(): ReactNode {
         formatValue={formatLeadTime}
         onSelect={(leadMinutes) => changeSettings({ leadMinutes })}
       />
-      <SwitchItem
-        icon="people-outline"
-        label={t('reminders.juma')}
-        isOn={canNotify && settings.jumaEnabled === true}
-        onChange={setJumaEnabled}
-      />
+      <SwitchItem icon="people-outline" label={t('reminders.juma')} {...jumaSwitch} />
       <ChoiceItem
         icon="alarm-outline"
         label={t('reminders.jumaLeadTime')}
@@ -73,6 +64,12 @@ export function ReminderSettingsGroup(): ReactNode {
           onSelect={(jumaSittingIndex) => changeSettings({ jumaSittingIndex })}
         />
       )}
+      <LinkItem
+        icon="options-outline"
+        label={t('reminders.moreSettings')}
+        subtitle={t('reminders.moreSettingsHint')}
+        onPress={() => navigation.navigate('ReminderSettings')}
+      />
     </ListGroup>
   );
 }

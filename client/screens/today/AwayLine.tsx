@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.row,
   },

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import { createArcPath, createRadialPath, createTicksPath } from '@/components/dialPaths';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useRuntime } from '@/hooks/useRuntime';
-import { MINUTE_MS } from '@/lib/time/durations';
+import { countUnitsUntil, MINUTE_MS } from '@/lib/time/durations';
 import { getZonedMinuteOfDay } from '@/lib/time/timezone';
 import { usePalette } from '@/theme/usePalette';
 
@@ -22,17 +23,25 @@ interface Props {
 export function ClockDial({ nextPrayerTime }: Props): ReactNode {
   const { timezone } = useRuntime().config;
   const palette = usePalette();
-  const minuteOfDay = getZonedMinuteOfDay(useCurrentTime(MINUTE_MS), timezone);
+  const now = useCurrentTime(MINUTE_MS);
+  const minuteOfDay = getZonedMinuteOfDay(now, timezone);
   const hourDegrees = minuteOfDay * HOUR_HAND_DEGREES_PER_MINUTE;
   const minuteDegrees = minuteOfDay * MINUTE_HAND_DEGREES_PER_MINUTE;
-  const prayerDegrees =
-    getZonedMinuteOfDay(nextPrayerTime, timezone) * HOUR_HAND_DEGREES_PER_MINUTE;
+  const sweepDegrees =
+    countUnitsUntil(nextPrayerTime, now, MINUTE_MS) * HOUR_HAND_DEGREES_PER_MINUTE;
 
   return (
-    <Svg width="100%" height="100%" viewBox="-60 -60 120 120" fill="none" strokeLinecap="round">
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="-60 -60 120 120"
+      fill="none"
+      strokeLinecap="round"
+      style={StyleSheet.absoluteFill}
+    >
       <Circle r={RIM_RADIUS} fill={palette.greenTint} stroke={palette.divider} strokeWidth={4} />
       <Path
-        d={createArcPath(hourDegrees, prayerDegrees, RIM_RADIUS)}
+        d={createArcPath(hourDegrees, sweepDegrees, RIM_RADIUS)}
         stroke={palette.gold}
         strokeWidth={4}
       />

@@ -16,9 +16,9 @@ export function DayCard({ children }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: {
     justifyContent: 'space-between',
-    minHeight: 176,
-    paddingHorizontal: 18,
-    paddingVertical: SPACING.md,
+    minHeight: 170,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
     borderRadius: RADIUS.card,
   },
 });

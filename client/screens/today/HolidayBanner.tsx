@@ -1,48 +1,64 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { InfoBanner } from '@/components/InfoBanner';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useLocalizer } from '@/i18n/localizerContext';
-import { findHoliday, isLaylatAlQadrEve } from '@/lib/hijri/holidays';
-import type { HijriDate } from '@/lib/hijri/ummAlQura';
-import { RADIUS, SPACING } from '@/theme/metrics';
-import { usePalette } from '@/theme/usePalette';
+import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
+import { findHoliday, type HolidayKey } from '@/lib/hijri/holidays';
+import type { PrayerPeriod } from '@/lib/prayer/prayerPeriod';
+import { addDays, type IsoDate } from '@/lib/time/isoDate';
+
+const ANNOUNCED_HOLIDAYS: HolidayKey[] = ['ramadanStart', 'eidAlFitr', 'eidAlAdha'];
 
 interface Props {
-  hijriDate: HijriDate;
+  date: IsoDate;
+  period: PrayerPeriod;
 }
 
-export function HolidayBanner({ hijriDate }: Props): ReactNode {
-  const palette = usePalette();
-  const { t } = useLocalizer();
-  const holiday = findHoliday(hijriDate);
-  if (!holiday && !isLaylatAlQadrEve(hijriDate)) return null;
+function getDayPhase(
+  date: IsoDate,
+  { today, previous }: PrayerPeriod,
+): 'otherDate' | 'beforeFajr' | 'afterFajr' {
+  if (date !== today) return 'otherDate';
+  return previous.date < today ? 'beforeFajr' : 'afterFajr';
+}
 
+export function HolidayBanner({ date, period }: Props): ReactNode {
+  const { t, joinCaption } = useLocalizer();
+  const calendar = useHijriCalendar();
+  const holiday = findHoliday(calculateHijriDate(calendar, date));
+  const nextHoliday = findHoliday(calculateHijriDate(calendar, addDays(date, 1)));
+  const phase = getDayPhase(date, period);
+
+  // The night begins on the evening before its Hijri date, and ends at Fajr.
+  if (holiday === 'laylatAlQadr' || nextHoliday === 'laylatAlQadr') {
+    const day = holiday === 'laylatAlQadr' ? 'date' : 'eve';
+    const hasEnded = day === 'date' && phase !== 'beforeFajr';
+    return (
+      <InfoBanner
+        icon="moon"
+        title={t(
+          hasEnded ? 'today.laylatAlQadr.greetingAfterwards' : 'holidays.laylatAlQadr.greeting',
+        )}
+        caption={t(`today.laylatAlQadr.${day}.${phase}`)}
+      />
+    );
+  }
+
+  const announcement =
+    nextHoliday &&
+    ANNOUNCED_HOLIDAYS.includes(nextHoliday) &&
+    t(phase === 'otherDate' ? 'today.holidayNextDay' : 'today.holidayTomorrow', {
+      holiday: t(`holidays.${nextHoliday}.name`),
+    });
+  if (!holiday) {
+    return announcement && <InfoBanner icon="moon" title={announcement} caption={null} />;
+  }
   return (
-    <View style={[styles.banner, { backgroundColor: palette.gold }]}>
-      <Icon name="moon" color="onGold" size={16} />
-      <AppText variant="section" color="onGold" isCentered>
-        {t(holiday ? `holidays.${holiday}.greeting` : 'today.laylatAlQadrTonight')}
-      </AppText>
-      {holiday && (
-        <AppText variant="caption" color="onGold" isCentered>
-          {t(`holidays.${holiday}.name`)}
-        </AppText>
-      )}
-    </View>
+    <InfoBanner
+      icon="moon"
+      title={t(`holidays.${holiday}.greeting`)}
+      caption={joinCaption([t(`holidays.${holiday}.name`), announcement])}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 6,
-    borderRadius: RADIUS.row,
-  },
-});

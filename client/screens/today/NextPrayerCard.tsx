@@ -10,50 +10,58 @@ import type { PrayerPeriod } from '@/lib/prayer/prayerPeriod';
 import { SPACING } from '@/theme/metrics';
 
 import { ClockDial } from './ClockDial';
-import { CongregationCountdown } from './CongregationCountdown';
+import { CongregationSummary } from './CongregationSummary';
 import { DayCard } from './DayCard';
 import { PrayerCountdown } from './PrayerCountdown';
 
+const CLOCK_SIZE = 96;
 const MIN_CLOCK_SIZE = 64;
+// The texts beside the clock exceed this height only with a large system font.
+const MAX_HEIGHT_WITH_CLOCK = 125;
 
 interface Props {
   period: PrayerPeriod;
+  /** Today's sittings. */
+  jumaTimes: Date[];
 }
 
-export function NextPrayerCard({ period: { previous, next } }: Props): ReactNode {
+export function NextPrayerCard({ period, jumaTimes }: Props): ReactNode {
+  const { next } = period;
   const { t, formatTimeOfDay } = useLocalizer();
   const [hasClockSpace, setHasClockSpace] = useState(false);
   const fastingLabel = findFastingLabel(useHijriCalendar(), next.date, next.prayer);
   return (
     <DayCard>
-      <View style={[styles.wrappingRow, styles.captionRow]}>
-        <AppText variant="caption" color="secondaryText">
-          {t(next.prayer === 'sunrise' ? 'today.fajrEnds' : 'today.nextPrayer')}
-        </AppText>
-        <CongregationCountdown currentPrayer={previous} />
-      </View>
       <View style={styles.columns}>
         <View style={styles.summary}>
+          <AppText variant="rowCaption" color="secondaryText">
+            {t(next.prayer === 'sunrise' ? 'today.fajrEnds' : 'today.nextPrayer')}
+          </AppText>
           <AppText role="heading" variant="headline">
             {t(`prayers.${next.prayer}`)}
           </AppText>
-          <View style={styles.wrappingRow}>
-            <AppText variant="title" color="green">
+          <View accessible style={styles.wrappingRow}>
+            {fastingLabel && <Badge tone="gold" label={t(`fasting.${fastingLabel}`)} />}
+            <AppText variant="nextTime" color="green">
               {formatTimeOfDay(next.time)}
             </AppText>
-            {fastingLabel && <Badge tone="gold" label={t(`fasting.${fastingLabel}`)} />}
           </View>
-          <PrayerCountdown target={next.time} />
         </View>
         <View
           aria-hidden
           style={styles.clock}
-          onLayout={({ nativeEvent }) =>
-            setHasClockSpace(nativeEvent.layout.width >= MIN_CLOCK_SIZE)
+          onLayout={({ nativeEvent: { layout } }) =>
+            setHasClockSpace(
+              layout.width >= MIN_CLOCK_SIZE && layout.height <= MAX_HEIGHT_WITH_CLOCK,
+            )
           }
         >
           {hasClockSpace && <ClockDial nextPrayerTime={next.time} />}
         </View>
+      </View>
+      <View style={styles.wrappingRow}>
+        <PrayerCountdown target={next.time} />
+        <CongregationSummary period={period} jumaTimes={jumaTimes} />
       </View>
     </DayCard>
   );
@@ -67,14 +75,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     maxWidth: '100%',
   },
-  captionRow: { justifyContent: 'space-between' },
-  columns: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
+  columns: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   summary: { flexShrink: 1, alignItems: 'flex-start' },
   // The clock takes the width that the text leaves.
-  clock: { flex: 1, maxWidth: 120, height: 120 },
+  clock: { flex: 1, maxWidth: CLOCK_SIZE },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -7,6 +7,7 @@ import { useLocalizer } from '@/i18n/localizerContext';
 import { padNumber } from '@/lib/text';
 import { countUnitsUntil, SECOND_MS, splitSeconds } from '@/lib/time/durations';
 import { LEFT_TO_RIGHT, RADIUS, SPACING } from '@/theme/metrics';
+import { TEXT_VARIANTS } from '@/theme/typography';
 import { usePalette } from '@/theme/usePalette';
 
 const UNITS = ['hours', 'minutes', 'seconds'] as const;
@@ -28,7 +29,10 @@ export function PrayerCountdown({ target }: Props): ReactNode {
     <View
       accessible
       role="timer"
-      aria-label={t('today.timeLeft', { hours, minutes })}
+      aria-label={t('today.timeLeft', {
+        hours: t('today.hoursLeft', { count: hours }),
+        minutes: t('today.minutesLeft', { count: minutes }),
+      })}
       style={LEFT_TO_RIGHT}
     >
       <View aria-hidden style={styles.boxes}>
@@ -46,20 +50,20 @@ export function PrayerCountdown({ target }: Props): ReactNode {
 function DigitBox({ value }: { value: number }): ReactNode {
   const palette = usePalette();
   const { formatDigits } = useLocalizer();
+  const { fontScale } = useWindowDimensions();
+  const minWidth = BOX_WIDTH * Math.min(fontScale, TEXT_VARIANTS.countdown.maxFontScale);
   return (
-    <AppText
-      variant="title"
-      isCentered
-      style={[styles.box, { backgroundColor: palette.greenTint }]}
-    >
-      {formatDigits(padNumber(value))}
-    </AppText>
+    <View style={[styles.box, { minWidth, backgroundColor: palette.greenTint }]}>
+      <AppText variant="countdown" isCentered>
+        {formatDigits(padNumber(value))}
+      </AppText>
+    </View>
   );
 }
 
 function Separator(): ReactNode {
   return (
-    <AppText variant="title" color="secondaryText" isCentered style={styles.separator}>
+    <AppText variant="countdown" color="secondaryText" isCentered style={styles.separator}>
       :
     </AppText>
   );
@@ -86,8 +90,8 @@ function UnitLabels(): ReactNode {
 
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', marginTop: SPACING.xs },
-  box: { width: BOX_WIDTH, borderRadius: RADIUS.box, overflow: 'hidden' },
+  box: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.box },
   separator: { width: SEPARATOR_WIDTH },
   labels: { flexDirection: 'row', gap: SEPARATOR_WIDTH },
-  label: { width: BOX_WIDTH },
+  label: { flex: 1 },
 });

@@ -59,7 +59,7 @@ test('a permission that is granted again restores the reminders on foreground', 
   await setSystemPermission(services, 'granted');
 
   expect(getAsrBell()).toBeChecked();
-  expect(services.reminderScheduler.listPending()).toHaveLength(8);
+  expect(services.reminderScheduler.listPending()).toHaveLength(19);
 });
 
 test('a failed schedule call shows a notice whose Retry completes the plan', async () => {
@@ -71,7 +71,7 @@ test('a failed schedule call shows a notice whose Retry completes the plan', asy
 
   await pressControl('button', 'Retry');
 
-  expect(reminderScheduler.listPending()).toHaveLength(15);
+  expect(reminderScheduler.listPending()).toHaveLength(26);
 });
 
 test('allowing exact alarms from the notice schedules the reminders again', async () => {
@@ -82,6 +82,57 @@ test('allowing exact alarms from the notice schedules the reminders again', asyn
 
   await pressControl('button', 'Allow');
 
-  expect(scheduleSpy).toHaveBeenCalledTimes(8);
+  expect(scheduleSpy).toHaveBeenCalledTimes(19);
   expect(screen.queryByText('Reminders may be late')).toBeNull();
+});
+
+test('a closed banner stays closed after a restart', async () => {
+  const services = await renderApp();
+  await pressControl('switch', 'Asr reminder');
+  await setSystemPermission(services, 'denied');
+  await pressControl('button', 'Close');
+
+  await restartApp(services);
+
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+});
+
+test('a closed banner returns when the permission is granted and revoked again', async () => {
+  const services = await renderApp();
+  await pressControl('switch', 'Asr reminder');
+  await setSystemPermission(services, 'denied');
+  await pressControl('button', 'Close');
+
+  await setSystemPermission(services, 'granted');
+  await setSystemPermission(services, 'denied');
+
+  expect(screen.getByText('Notifications are off')).toBeVisible();
+});
+
+test('a bell that was denied is on once the system settings grant the permission', async () => {
+  const services = await renderApp();
+  services.reminderScheduler.promptAnswer = 'denied';
+  await pressControl('switch', 'Asr reminder');
+
+  await setSystemPermission(services, 'granted');
+
+  expect(getAsrBell()).toBeChecked();
+});
+
+test('a muted prayer channel shows a notice', async () => {
+  const services = await renderApp();
+  await pressControl('switch', 'Asr reminder');
+
+  await runInBackground(services, () => (services.reminderScheduler.mutedChannels = ['prayer']));
+
+  expect(screen.getByText('Reminders are muted')).toBeVisible();
+});
+
+test('a muted channel without an enabled reminder shows no notice', async () => {
+  const services = await renderApp();
+  services.reminderScheduler.mutedChannels = ['prayer'];
+
+  await setSystemPermission(services, 'granted');
+
+  expect(screen.queryByText('Reminders are muted')).toBeNull();
 });

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Icon } from '@/components/Icon';
 import { TapTarget } from '@/components/TapTarget';
-import { useCanNotify } from '@/hooks/useCanNotify';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useReminderSwitch } from '@/hooks/useReminderSwitch';
 import { useLocalizer } from '@/i18n/localizerContext';
 import type { PrayerKey } from '@/lib/prayer/prayerKeys';
 import { RADIUS } from '@/theme/metrics';
@@ -17,24 +15,17 @@ interface Props {
 }
 
 export function ReminderBell({ prayer, isHighlighted }: Props): ReactNode {
-  const { reminders, services, stores } = useRuntime();
   const { t } = useLocalizer();
   const palette = usePalette();
-  const isEnabled = useStore(stores.reminderSettings, ({ data }) => data.enabled[prayer]);
-  const isOn = useCanNotify() && isEnabled;
+  const { isOn, onChange } = useReminderSwitch(prayer);
   const offColor = isHighlighted ? 'onGreen' : 'secondaryText';
-
-  function toggleBell(): void {
-    services.haptics.playLightImpact();
-    void reminders.setPrayerEnabled(prayer, !isOn);
-  }
 
   return (
     <TapTarget
       role="switch"
       aria-label={t('today.reminderFor', { prayer: t(`prayers.${prayer}`) })}
       aria-checked={isOn}
-      onPress={toggleBell}
+      onPress={() => onChange(!isOn)}
       style={styles.centered}
     >
       <View style={[styles.centered, styles.tile, isOn && { backgroundColor: palette.gold }]}>

@@ -1,32 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { PinnedNotice } from '@/components/PinnedNotice';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScrollContent } from '@/components/ScrollContent';
+import { SwipeArea } from '@/components/SwipeArea';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { usePrayerPeriod } from '@/hooks/usePrayerPeriod';
 import { useReminderNotice } from '@/hooks/useReminderNotice';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useLocalizer } from '@/i18n/localizerContext';
+import { useLayoutDirection, useLocalizer } from '@/i18n/localizerContext';
 import { calculateHijriDate } from '@/lib/hijri/hijriCalendar';
+import { listJumaTimes } from '@/lib/prayer/congregation';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
+import type { IsoDate } from '@/lib/time/isoDate';
+import { SCREEN_GUTTER, SPACING } from '@/theme/metrics';
 
 import { AwayLine } from './AwayLine';
 import { DatePickerSheet } from './datePicker/DatePickerSheet';
 import { DateStepper } from './DateStepper';
-import { DaySwipeArea } from './DaySwipeArea';
+import { NextEventBar, OtherEventList } from './DayProgramme';
 import { HolidayBanner } from './HolidayBanner';
-import { NextEventLine } from './NextEventLine';
 import { NextPrayerCard } from './NextPrayerCard';
 import { OtherDayCard } from './OtherDayCard';
 import { PrayerTimeList } from './PrayerTimeList';
-import { TimeCaveats } from './TimeCaveats';
-import { type DateSelection, useViewedDate } from './useViewedDate';
+import { ReminderStatusLine } from './ReminderStatusLine';
+import { TimeSourceCaption } from './TimeSourceCaption';
+import { useViewedDate } from './useViewedDate';
 
 interface Props {
-  route: { params?: DateSelection };
+  route: { params?: { date?: IsoDate } };
 }
 
 export function TodayScreen({ route }: Props): ReactNode {
@@ -36,16 +40,23 @@ export function TodayScreen({ route }: Props): ReactNode {
   const period = usePrayerPeriod();
   const reminderNotice = useReminderNotice();
   const { date, showDate, showPreviousDay, showNextDay } = useViewedDate(
-    route.params,
+    route.params?.date,
     period.today,
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hijriDate = calculateHijriDate(useHijriCalendar(), date);
   const dayTimes = getDayTimes(config, date);
+  const layoutDirection = useLayoutDirection();
+
+  function handleSwipe(distance: number): void {
+    const isTowardStart = layoutDirection === 'ltr' ? distance < 0 : distance > 0;
+    if (isTowardStart) showNextDay?.();
+    else showPreviousDay?.();
+  }
 
   return (
     <ScreenFrame
-      title={isolateText(config.name)}
+      title={isolateText(config.shortName)}
       subtitle={isolateText(config.city)}
       headerAction={
         <IconButton
@@ -56,11 +67,11 @@ export function TodayScreen({ route }: Props): ReactNode {
         />
       }
     >
-      <ScrollContent gap={0}>
-        <AwayLine />
-        <DaySwipeArea onPrevious={showPreviousDay} onNext={showNextDay}>
+      <ScrollView>
+        <SwipeArea axis="x" onSwipe={handleSwipe} style={styles.content}>
+          <AwayLine />
           {date === period.today ? (
-            <NextPrayerCard period={period} />
+            <NextPrayerCard period={period} jumaTimes={listJumaTimes(dayTimes)} />
           ) : (
             <OtherDayCard
               date={date}
@@ -75,12 +86,14 @@ export function TodayScreen({ route }: Props): ReactNode {
             next={{ label: t('today.nextDay'), onPress: showNextDay }}
             picker={{ label: t('today.chooseDate'), onPress: () => setIsPickerOpen(true) }}
           />
-          <HolidayBanner hijriDate={hijriDate} />
-          <TimeCaveats dayTimes={dayTimes} />
+          <HolidayBanner date={date} period={period} />
+          <ReminderStatusLine today={period.today} />
+          <TimeSourceCaption dayTimes={dayTimes} />
           <PrayerTimeList dayTimes={dayTimes} period={period} />
-        </DaySwipeArea>
-        <NextEventLine date={date} />
-      </ScrollContent>
+          <OtherEventList date={date} />
+        </SwipeArea>
+      </ScrollView>
+      <NextEventBar date={date} />
       <PinnedNotice notice={reminderNotice} />
       {isPickerOpen && (
         <DatePickerSheet
@@ -93,3 +106,7 @@ export function TodayScreen({ route }: Props): ReactNode {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 6, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
+});

@@ -1,14 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 
+import { useBackgroundTimeout } from '@/hooks/useBackgroundTimeout';
 import { useRuntime } from '@/hooks/useRuntime';
 import { getBrowsableRange } from '@/lib/time/getBrowsableRange';
 import { addDays, isInRange, type IsoDate } from '@/lib/time/isoDate';
-
-export type DateSelection = {
-  date: IsoDate;
-  /** The selection expires when this is no longer the current date. */
-  selectedOn: IsoDate;
-};
 
 interface ViewedDate {
   date: IsoDate;
@@ -19,15 +15,25 @@ interface ViewedDate {
   showNextDay: (() => void) | undefined;
 }
 
-/** The selection is a route parameter, so the month table and a notification can set it. */
-export function useViewedDate(selection: DateSelection | undefined, today: IsoDate): ViewedDate {
+const CLEAR_SELECTION = CommonActions.setParams({ date: undefined });
+
+/**
+ * selectedDate is a route parameter, so the month table can set it and a notification can clear
+ * it. Without it the view follows the current date across midnight.
+ */
+export function useViewedDate(selectedDate: IsoDate | undefined, today: IsoDate): ViewedDate {
   const navigation = useNavigation();
   const { haptics } = useRuntime().services;
-  const date = selection?.selectedOn === today ? selection.date : today;
+  const date = selectedDate ?? today;
 
-  function showDate(selectedDate: IsoDate): void {
+  useBackgroundTimeout(() => navigation.dispatch(CLEAR_SELECTION));
+  useEffect(() => {
+    if (selectedDate === today) navigation.dispatch(CLEAR_SELECTION);
+  }, [navigation, selectedDate, today]);
+
+  function showDate(targetDate: IsoDate): void {
     haptics.playLightImpact();
-    navigation.navigate('Today', { date: selectedDate, selectedOn: today });
+    navigation.navigate('Today', { date: targetDate });
   }
 
   function createStep(dayCount: number): (() => void) | undefined {

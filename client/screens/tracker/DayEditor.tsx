@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListGroup } from '@/components/ListGroup';
 import { prayerRowStyles } from '@/components/prayerRowStyles';
-import { SwitchItem } from '@/components/SwitchItem';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { getDayTimes } from '@/lib/prayer/getDayTimes';
@@ -13,6 +11,7 @@ import type { IsoDate } from '@/lib/time/isoDate';
 import { countDonePrayers } from '@/lib/tracker/prayerLogs';
 
 import { CompletionRing } from './CompletionRing';
+import { ExcuseGroup } from './ExcuseGroup';
 import { PrayerCheckbox } from './PrayerCheckbox';
 import { usePrayerLog } from './usePrayerLog';
 
@@ -22,15 +21,10 @@ interface Props {
 }
 
 export function DayEditor({ date, period }: Props): ReactNode {
-  const { config, services, stores } = useRuntime();
+  const { config } = useRuntime();
   const { t } = useLocalizer();
   const log = usePrayerLog(date);
   const { times } = getDayTimes(config, date);
-
-  function setExcused(isExcused: boolean): void {
-    services.haptics.playLightImpact();
-    void stores.prayerLogs.setDayExcused(date, isExcused);
-  }
 
   return (
     <>
@@ -47,15 +41,7 @@ export function DayEditor({ date, period }: Props): ReactNode {
           />
         ))}
       </View>
-      <ListGroup>
-        <SwitchItem
-          icon="flower-outline"
-          label={t('tracker.excusedDay')}
-          subtitle={t('tracker.excusedHint')}
-          isOn={log.isExcused}
-          onChange={setExcused}
-        />
-      </ListGroup>
+      <ExcuseGroup date={date} isToday={date === period.today} />
     </>
   );
 }

@@ -16,7 +16,7 @@ export function PrayerRates({ rates }: Pick<TrackerStatistics, 'rates'>): ReactN
   const { t } = useLocalizer();
   return (
     <View>
-      <GroupTitle title={t('tracker.rates', { days: HISTORY_DAYS })} />
+      <GroupTitle title={t('tracker.lastDays', { days: HISTORY_DAYS })} />
       <Surface style={styles.card}>
         {OBLIGATORY_PRAYERS.map((prayer) => (
           <RateBar key={prayer} label={t(`prayers.${prayer}`)} rate={rates[prayer]} />

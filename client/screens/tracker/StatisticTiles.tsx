@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { GroupTitle } from '@/components/GroupTitle';
 import { IconTile } from '@/components/IconTile';
 import { Surface } from '@/components/Surface';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import type { TrackerStatistics } from '@/lib/tracker/calculateStatistics';
+import { RETENTION_DAYS } from '@/lib/tracker/prayerLogs';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 interface Props {
@@ -39,24 +41,27 @@ export function StatisticTiles({ statistics }: Props): ReactNode {
   ] as const;
 
   return (
-    <View style={styles.grid}>
-      {tiles.map(({ icon, label, value }) => (
-        <Surface
-          key={icon}
-          accessible
-          role="group"
-          aria-label={joinLabel([label, value])}
-          style={styles.tile}
-        >
-          <IconTile icon={icon} size={40} isRound />
-          <AppText variant="title" isCentered>
-            {value}
-          </AppText>
-          <AppText variant="cell" color="secondaryText" isCentered>
-            {label}
-          </AppText>
-        </Surface>
-      ))}
+    <View>
+      <GroupTitle title={t('tracker.lastDays', { days: RETENTION_DAYS })} />
+      <View style={styles.grid}>
+        {tiles.map(({ icon, label, value }) => (
+          <Surface
+            key={icon}
+            accessible
+            role="group"
+            aria-label={joinLabel([label, value])}
+            style={styles.tile}
+          >
+            <IconTile icon={icon} size={40} isRound />
+            <AppText variant="title" isCentered>
+              {value}
+            </AppText>
+            <AppText variant="cell" color="secondaryText" isCentered>
+              {label}
+            </AppText>
+          </Surface>
+        ))}
+      </View>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { LinkItem } from '@/components/LinkItem';
 import { ListGroup } from '@/components/ListGroup';
 import { StatusMessage } from '@/components/StatusMessage';
 import { TextButton } from '@/components/TextButton';
@@ -10,7 +11,7 @@ import { useLocalizer } from '@/i18n/localizerContext';
 import type { PrayerPeriod } from '@/lib/prayer/prayerPeriod';
 import { addDays, type IsoDate, listDates } from '@/lib/time/isoDate';
 import { calculateStatistics } from '@/lib/tracker/calculateStatistics';
-import { getPrayerLog, getRecentRange, HISTORY_DAYS } from '@/lib/tracker/prayerLogs';
+import { findFirstLoggedDate, getRecentRange, HISTORY_DAYS } from '@/lib/tracker/prayerLogs';
 
 import { HistoryRow } from './HistoryRow';
 import { PrayerRates } from './PrayerRates';
@@ -23,16 +24,15 @@ interface Props {
 export function TrackerSummary({ period }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocalizer();
-  const { data: logs, isLoaded, error } = useStore(useRuntime().stores.prayerLogs);
+  const { data, isLoaded, error } = useStore(useRuntime().stores.prayerLogs);
   if (!isLoaded) {
     return error === null && <StatusMessage icon="spinner" title={t('tracker.loading')} />;
   }
 
-  const statistics = calculateStatistics(logs, period);
+  const statistics = calculateStatistics(data, period);
   const historyDates = listDates(getRecentRange(period.today, HISTORY_DAYS)).reverse();
   const openDay = (date: IsoDate): void => navigation.navigate('TrackerDay', { date });
-  const hasHistory =
-    statistics !== null || historyDates.some((date) => getPrayerLog(logs, date).isExcused);
+  const firstLoggedDate = findFirstLoggedDate(data, period.today);
 
   return (
     <>
@@ -54,10 +54,24 @@ export function TrackerSummary({ period }: Props): ReactNode {
           />
         </StatusMessage>
       )}
-      {hasHistory && (
+      <ListGroup>
+        <LinkItem
+          icon="calendar-number-outline"
+          label={t('tracker.year.title')}
+          subtitle={t('tracker.year.hint')}
+          onPress={() => navigation.navigate('TrackerYear')}
+        />
+      </ListGroup>
+      {firstLoggedDate && (
         <ListGroup title={t('tracker.history')}>
           {historyDates.map((date) => (
-            <HistoryRow key={date} date={date} isToday={date === period.today} onOpen={openDay} />
+            <HistoryRow
+              key={date}
+              date={date}
+              isToday={date === period.today}
+              isTracked={date >= firstLoggedDate}
+              onOpen={openDay}
+            />
           ))}
         </ListGroup>
       )}

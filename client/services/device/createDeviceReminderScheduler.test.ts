@@ -4,7 +4,11 @@ import { Platform } from 'react-native';
 import { createDeviceReminderScheduler } from './createDeviceReminderScheduler';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  getNotificationChannelAsync: async (id) => ({ importance: id === 'prayer' ? 2 : 6 }),
+  getAllScheduledNotificationsAsync: async () => [{ identifier: 'asr-2027-01-07' }],
+  cancelScheduledNotificationAsync: jest.fn(),
+  addNotificationReceivedListener: jest.fn(),
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -21,7 +25,7 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
 }));
 
-const LABELS = { prayerChannel: 'Gebete', jumaChannel: 'Freitag', prayedAction: 'Gebetet' };
+const LABELS = { channelNames: { prayer: 'Gebete', juma: 'Freitag' }, prayedAction: 'Gebetet' };
 const PRAYED_TARGET = { prayer: 'asr', date: '2027-01-07' };
 const NOTIFICATION = {
   notificationId: 'asr-2027-01-07',
@@ -114,7 +118,7 @@ test('registerLabels creates a Prayed action that opens the app', async () => {
   ]);
 });
 
-test('schedule requests an alarm-clock date trigger', async () => {
+test('schedule requests a date trigger', async () => {
   expect(await captureScheduleRequest({})).toEqual({
     identifier: 'asr-2027-01-07',
     content: {
@@ -127,9 +131,40 @@ test('schedule requests an alarm-clock date trigger', async () => {
       type: 'date',
       date: NOTIFICATION.fireAt,
       channelId: 'prayer',
-      delivery: 'alarmClock',
+      delivery: 'bestEffort',
     },
   });
+});
+
+test.each([
+  ['fajr', 'alarmClock'],
+  ['suhur', 'alarmClock'],
+  ['isha', 'bestEffort'],
+])('schedule delivers %s as %s', async (subject, expectedDelivery) => {
+  expect((await captureScheduleRequest({ subject })).trigger.delivery).toBe(expectedDelivery);
+});
+
+test('listMutedChannels returns the channels without importance on Android only', async () => {
+  expect(await createDeviceReminderScheduler().listMutedChannels()).toEqual(
+    Platform.select({ ios: [], android: ['prayer'] }),
+  );
+});
+
+test('cancelNotification cancels an identifier from listPendingIds', async () => {
+  const scheduler = createDeviceReminderScheduler();
+
+  await scheduler.cancelNotification((await scheduler.listPendingIds())[0]);
+
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('asr-2027-01-07');
+});
+
+test('subscribeToDeliveries reports a notification that is received', () => {
+  const listener = jest.fn();
+  createDeviceReminderScheduler().subscribeToDeliveries(listener);
+
+  Notifications.addNotificationReceivedListener.mock.calls[0][0]({});
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('schedule uses the Juma channel for Juma', async () => {

@@ -4,17 +4,18 @@ import { z } from 'zod/v3';
 
 import { isoDateField } from '@/lib/fields';
 import { OBLIGATORY_PRAYERS } from '@/lib/prayer/prayerKeys';
-import type {
-  NotificationLabels,
-  NotificationPermission,
-  ReminderNotification,
-  ReminderResponse,
-  ReminderScheduler,
+import {
+  getReminderChannel,
+  type NotificationLabels,
+  type NotificationPermission,
+  REMINDER_CHANNELS,
+  type ReminderChannel,
+  type ReminderNotification,
+  type ReminderResponse,
+  type ReminderScheduler,
 } from '@/services/ReminderScheduler';
 import type { Unsubscribe } from '@/services/Unsubscribe';
 
-const PRAYER_CHANNEL_ID = 'prayer';
-const JUMA_CHANNEL_ID = 'juma';
 const PRAYER_START_CATEGORY_ID = 'prayerStart';
 const PRAYED_ACTION_ID = 'prayed';
 
@@ -35,15 +36,12 @@ async function requestPermission(): Promise<NotificationPermission> {
 
 async function registerLabels(labels: NotificationLabels): Promise<void> {
   if (Platform.OS === 'android') {
-    const importance = Notifications.AndroidImportance.HIGH;
-    await Notifications.setNotificationChannelAsync(PRAYER_CHANNEL_ID, {
-      name: labels.prayerChannel,
-      importance,
-    });
-    await Notifications.setNotificationChannelAsync(JUMA_CHANNEL_ID, {
-      name: labels.jumaChannel,
-      importance,
-    });
+    for (const channel of REMINDER_CHANNELS) {
+      await Notifications.setNotificationChannelAsync(channel, {
+        name: labels.channelNames[channel],
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+    }
   }
   // The action must open the app, because the app registers no background task.
   await Notifications.setNotificationCategoryAsync(PRAYER_START_CATEGORY_ID, [
@@ -53,6 +51,21 @@ async function registerLabels(labels: NotificationLabels): Promise<void> {
       options: { opensAppToForeground: true },
     },
   ]);
+}
+
+async function listMutedChannels(): Promise<ReminderChannel[]> {
+  if (Platform.OS !== 'android') return [];
+  const mutedChannels: ReminderChannel[] = [];
+  for (const channel of REMINDER_CHANNELS) {
+    const settings = await Notifications.getNotificationChannelAsync(channel);
+    if (settings?.importance === Notifications.AndroidImportance.NONE) mutedChannels.push(channel);
+  }
+  return mutedChannels;
+}
+
+async function listPendingIds(): Promise<string[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier }) => identifier);
 }
 
 async function scheduleNotification(notification: ReminderNotification): Promise<void> {
@@ -73,9 +86,10 @@ async function scheduleNotification(notification: ReminderNotification): Promise
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: fireAt,
-      channelId: subject === 'juma' ? JUMA_CHANNEL_ID : PRAYER_CHANNEL_ID,
-      // Some Android vendors defer every other kind of exact alarm by minutes.
-      delivery: 'alarmClock',
+      channelId: getReminderChannel(subject),
+      // No Android vendor defers an alarm clock, but it hides the member's own alarm and ends a
+      // Do Not Disturb schedule, so it is only for waking up. Both kinds are exact alarms.
+      delivery: subject === 'fajr' || subject === 'suhur' ? 'alarmClock' : 'bestEffort',
     },
   });
 }
@@ -104,6 +118,11 @@ function subscribeToResponses(listener: (response: ReminderResponse) => void): U
   return () => subscription.remove();
 }
 
+function subscribeToDeliveries(listener: () => void): Unsubscribe {
+  const subscription = Notifications.addNotificationReceivedListener(() => listener());
+  return () => subscription.remove();
+}
+
 export function createDeviceReminderScheduler(): ReminderScheduler {
   // Without a handler, a notification that arrives in the foreground is not shown.
   Notifications.setNotificationHandler({
@@ -123,9 +142,13 @@ export function createDeviceReminderScheduler(): ReminderScheduler {
     async requestExactAlarmPermission() {
       await Notifications.requestExactAlarmPermissionsAsync();
     },
+    listMutedChannels,
     registerLabels,
+    listPendingIds,
     schedule: scheduleNotification,
+    cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    subscribeToDeliveries,
     subscribeToResponses,
   };
 }

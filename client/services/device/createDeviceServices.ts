@@ -9,6 +9,7 @@ import { createDeviceClock } from './createDeviceClock';
 import { createDeviceReminderScheduler } from './createDeviceReminderScheduler';
 import { deviceCalendarExporter } from './deviceCalendarExporter';
 import { deviceCompassSensor } from './deviceCompassSensor';
+import { deviceFilePicker } from './deviceFilePicker';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceLifecycle } from './deviceLifecycle';
 import { deviceLinkOpener } from './deviceLinkOpener';
@@ -31,6 +32,7 @@ export function createDeviceServices(config: MosqueConfig): AppServices {
     postalLookup: createBundledPostalLookup(),
     eventsSource: createCalendarFeedSource(fetch, config),
     calendarExporter: deviceCalendarExporter,
+    filePicker: deviceFilePicker,
     printer: devicePrinter,
   };
 }

@@ -14,3 +14,13 @@ test.each([
 
   expect(listener).toHaveBeenCalledTimes(expectedCount);
 });
+
+test.each([
+  ['active', true],
+  ['inactive', true],
+  ['background', false],
+])('in the app state "%s" isInForeground is %s', (state, expectedResult) => {
+  AppState.currentState = state;
+
+  expect(deviceLifecycle.isInForeground()).toBe(expectedResult);
+});

@@ -6,8 +6,7 @@ export const deviceLifecycle: AppLifecycle = {
   // The screen is still visible in iOS's "inactive" state, for example under a permission prompt.
   isInForeground: () => AppState.currentState !== 'background',
   subscribeToChanges(listener) {
-    // "inactive" also precedes suspension and termination. A reminder sync that started then
-    // could be stopped between cancelling and scheduling.
+    // "inactive" also precedes suspension and termination, when no job should start.
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'inactive') listener();
     });

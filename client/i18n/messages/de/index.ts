@@ -1,4 +1,5 @@
 import about from './about.json';
+import backup from './backup.json';
 import common from './common.json';
 import events from './events.json';
 import month from './month.json';
@@ -12,6 +13,7 @@ import tracker from './tracker.json';
 
 export const de = {
   ...about,
+  ...backup,
   ...common,
   ...events,
   ...month,

@@ -40,7 +40,7 @@ export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>
   const gutter = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? SPACING.xs : SPACING.sm;
 
   function openDay(date: IsoDate): void {
-    navigation.navigate('Today', { date, selectedOn: today }, { pop: true });
+    navigation.navigate('Today', { date }, { pop: true });
   }
 
   function printMonth(): void {

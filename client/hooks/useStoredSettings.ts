@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/hooks/useRuntime';
 import { type PersistedStore, updateFields } from '@/stores/createPersistedStore';
+
+import { useRuntime } from './useRuntime';
 
 /** Returns the data of store, and a function that changes fields in response to a tap. */
 export function useStoredSettings<Data>(

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { BottomSheet } from '@/components/BottomSheet';
-import { ChoicePills, type ChoicePillsProps } from '@/components/ChoicePills';
-import type { IconName } from '@/components/Icon';
-import { LinkItem } from '@/components/LinkItem';
+import { BottomSheet } from './BottomSheet';
+import { ChoicePills, type ChoicePillsProps } from './ChoicePills';
+import type { IconName } from './Icon';
+import { LinkItem } from './LinkItem';
 
 interface Props<Value> extends ChoicePillsProps<Value> {
   icon: IconName;
