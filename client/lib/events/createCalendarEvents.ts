@@ -43,14 +43,14 @@ function limitCacheSize(events: CalendarEvent[]): CalendarEvent[] {
 export function createCalendarEvents(occurrences: Occurrence[]): CalendarEvent[] {
   const textsByRecord = new Map<FeedRecord, RecordTexts>();
   const events: CalendarEvent[] = [];
-  for (const { id, record, title, start, end } of occurrences) {
+  for (const { id, record, title, start, startMs, end } of occurrences) {
     const texts = textsByRecord.get(record) ?? decodeTexts(record);
     textsByRecord.set(record, texts);
     events.push({
       id,
       title: truncateText(title, MAX_LINE_LENGTH),
       ...texts,
-      start: formatFeedTime(start),
+      start: formatFeedTime(start, startMs),
       end: formatFeedTime(end),
       allDay: start.isDate,
     });

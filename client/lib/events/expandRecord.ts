@@ -59,9 +59,13 @@ function checkDuration(duration: FeedDuration): void {
   }
 }
 
+/** An end before the start gives an occurrence of zero length. */
 function createTimes({ start, duration }: Period): OccurrenceTimes {
   const end = calculateEnd(start, duration);
-  return { start, end, startMs: getEpochMs(start), endMs: getEpochMs(end) };
+  const startMs = getEpochMs(start);
+  const endMs = getEpochMs(end);
+  if (endMs < startMs) return { start, end: start, startMs, endMs: startMs };
+  return { start, end, startMs, endMs };
 }
 
 function getWallTimeRange(startMs: number, endMs: number): TimeSpan {

@@ -51,9 +51,10 @@ function evaluateRecord(
     result.overriddenStart = recurrenceId && parseFeedTime(recurrenceId, window.timezone);
     if (result.dropReason !== undefined) return result;
 
+    const overriddenStartText = result.overriddenStart && formatFeedTime(result.overriddenStart);
     result.occurrences = expandRecord(record, window).map((times) => ({
       ...times,
-      id: `${uid}/${formatFeedTime(result.overriddenStart ?? times.start)}`,
+      id: `${uid}/${overriddenStartText ?? formatFeedTime(times.start, times.startMs)}`,
       title,
       record,
     }));

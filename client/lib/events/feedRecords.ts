@@ -52,6 +52,7 @@ function findValueSeparator(line: string): number | undefined {
 }
 
 function findTimezoneParameter(nameAndParameters: string): string | undefined {
+  if (!nameAndParameters.includes(';')) return undefined;
   return nameAndParameters
     .match(TIMEZONE_OR_QUOTED_PATTERN)
     ?.find((text) => text.startsWith(';'))

@@ -88,19 +88,19 @@ export function calculateDuration(start: FeedTime, end: FeedTime): FeedDuration 
     : { calendarMs: 0, elapsedMs: getEpochMs(end) - getEpochMs(start) };
 }
 
-/** The end is never before start, and an all-day event lasts at least one day. */
+/** An all-day event lasts at least one day. */
 export function calculateEnd(start: FeedTime, { calendarMs, elapsedMs }: FeedDuration): FeedTime {
   if (start.isDate) {
     const dayCount = Math.max(1, Math.ceil((calendarMs + elapsedMs) / DAY_MS));
     return { ...start, wallTimeMs: start.wallTimeMs + dayCount * DAY_MS };
   }
   const endMs = convertFromWallTime(start.wallTimeMs + calendarMs, start.timezone) + elapsedMs;
-  return { wallTimeMs: Math.max(endMs, getEpochMs(start)), timezone: 'UTC', isDate: false };
+  return { wallTimeMs: endMs, timezone: 'UTC', isDate: false };
 }
 
-/** Returns the format of CalendarEvent.start. */
-export function formatFeedTime(time: FeedTime): string {
+/** Returns the format of CalendarEvent.start. Passing a known epochMs saves a conversion. */
+export function formatFeedTime(time: FeedTime, epochMs: number = getEpochMs(time)): string {
   return time.isDate
     ? convertFromEpochDay(time.wallTimeMs / DAY_MS)
-    : new Date(getEpochMs(time)).toISOString();
+    : new Date(epochMs).toISOString();
 }

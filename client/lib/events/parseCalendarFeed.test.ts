@@ -69,6 +69,11 @@ test.each([
     ['DTSTART:20270327T120000', 'DURATION:PT24H'],
     '2027-03-28T11:00:00.000Z',
   ],
+  [
+    'an end before the start gives zero length',
+    [START, 'DTEND:20270110T090000Z'],
+    '2027-01-10T10:00:00.000Z',
+  ],
   ['an all-day event without an end lasts one day', ['DTSTART;VALUE=DATE:20270110'], '2027-01-11'],
 ])('%s', (_, lines, expectedEnd) => {
   expect(parseEvents(...lines)[0].end).toBe(expectedEnd);

@@ -39,7 +39,7 @@ test('offline, a four-month-old cache is reported as out of date, not as empty',
   await renderOfflineList([], '2026-09-07T10:00:00Z');
 
   expect(screen.getByText('This list is out of date')).toBeVisible();
-  expect(screen.queryByText('No upcoming events')).toBeNull();
+  expect(screen.queryByText(/No upcoming events|Showing saved events/)).toBeNull();
 });
 
 test('Retry replaces an outdated list', async () => {

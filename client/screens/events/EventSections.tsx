@@ -73,7 +73,11 @@ export function EventSections({ cache }: Props): ReactNode {
         />
       )}
       ListHeaderComponent={
-        <LastUpdatedLine fetchedAt={cache.fetchedAt} hasOutdatedEvents={isOutdated && hasEvents} />
+        <LastUpdatedLine
+          fetchedAt={cache.fetchedAt}
+          hasEvents={hasEvents}
+          isOutdated={isOutdated}
+        />
       }
       ListFooterComponent={cache.hasMoreEvents && hasEvents ? <MoreEventsFooter /> : undefined}
       ListEmptyComponent={

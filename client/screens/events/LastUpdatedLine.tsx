@@ -11,10 +11,11 @@ import { SPACING } from '@/theme/metrics';
 
 interface Props {
   fetchedAt: string;
-  hasOutdatedEvents: boolean;
+  hasEvents: boolean;
+  isOutdated: boolean;
 }
 
-export function LastUpdatedLine({ fetchedAt, hasOutdatedEvents }: Props): ReactNode {
+export function LastUpdatedLine({ fetchedAt, hasEvents, isOutdated }: Props): ReactNode {
   const { eventFeed } = useRuntime();
   const { t, formatDateAndTime } = useLocalizer();
   const { isRefreshing, failure } = useStore(eventFeed.status);
@@ -22,9 +23,9 @@ export function LastUpdatedLine({ fetchedAt, hasOutdatedEvents }: Props): ReactN
     <View style={styles.line}>
       {failure && <Icon name="cloud-offline-outline" color="secondaryText" />}
       <View style={styles.texts}>
-        {(failure !== null || hasOutdatedEvents) && (
+        {hasEvents && (failure !== null || isOutdated) && (
           <AppText variant="section">
-            {t(hasOutdatedEvents ? 'events.outdatedTitle' : 'events.staleTitle')}
+            {t(isOutdated ? 'events.outdatedTitle' : 'events.staleTitle')}
           </AppText>
         )}
         <AppText variant="caption" color="secondaryText">
