@@ -39,6 +39,7 @@ export function ScreenFrame({ title, subtitle, headerAction, onBack, children }:
             numberOfLines={1}
             adjustsFontSizeToFit
             minimumFontScale={0.75}
+            style={styles.title}
           >
             {title}
           </AppText>
@@ -80,5 +81,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.header,
   },
   buttonSlot: { width: MIN_TARGET_SIZE },
+  // A Latin name in the Arabic layout is shortened at its own end.
+  title: { writingDirection: 'auto' },
   titles: { flex: 1, justifyContent: 'center', minHeight: 48, paddingHorizontal: SPACING.xs },
 });

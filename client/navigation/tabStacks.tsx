@@ -18,6 +18,7 @@ import { TrackerYearScreen } from '@/screens/tracker/year/TrackerYearScreen';
 
 import type { ScreenRoutes } from './routes';
 
+// getComponent defers the evaluation of a screen's modules until the screen opens.
 const Stack = createNativeStackNavigator<ScreenRoutes>();
 
 function TabStack({ children }: { children: ReactNode }): ReactNode {
@@ -30,10 +31,11 @@ function TabStack({ children }: { children: ReactNode }): ReactNode {
 export function TodayTab(): ReactNode {
   return (
     <TabStack>
-      <Stack.Screen name="Today" component={TodayScreen} />
-      <Stack.Screen name="MonthTable" component={MonthTableScreen} />
-      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="Today" getComponent={() => TodayScreen} />
+      <Stack.Screen name="MonthTable" getComponent={() => MonthTableScreen} />
+      <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
       <Stack.Screen name="LocalTimes" getComponent={() => LocalTimesScreen} />
+      <Stack.Screen name="ReminderPause" getComponent={() => ReminderPauseScreen} />
     </TabStack>
   );
 }
@@ -41,9 +43,9 @@ export function TodayTab(): ReactNode {
 export function TrackerTab(): ReactNode {
   return (
     <TabStack>
-      <Stack.Screen name="Tracker" component={TrackerScreen} />
-      <Stack.Screen name="TrackerDay" component={TrackerDayScreen} />
-      <Stack.Screen name="TrackerYear" component={TrackerYearScreen} />
+      <Stack.Screen name="Tracker" getComponent={() => TrackerScreen} />
+      <Stack.Screen name="TrackerDay" getComponent={() => TrackerDayScreen} />
+      <Stack.Screen name="TrackerYear" getComponent={() => TrackerYearScreen} />
     </TabStack>
   );
 }
@@ -51,8 +53,9 @@ export function TrackerTab(): ReactNode {
 export function QiblaTab(): ReactNode {
   return (
     <TabStack>
-      <Stack.Screen name="Qibla" component={QiblaFinderScreen} />
+      <Stack.Screen name="Qibla" getComponent={() => QiblaFinderScreen} />
       <Stack.Screen name="LocalTimes" getComponent={() => LocalTimesScreen} />
+      <Stack.Screen name="ReminderPause" getComponent={() => ReminderPauseScreen} />
     </TabStack>
   );
 }
@@ -60,8 +63,8 @@ export function QiblaTab(): ReactNode {
 export function EventsTab(): ReactNode {
   return (
     <TabStack>
-      <Stack.Screen name="EventList" component={EventListScreen} />
-      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="EventList" getComponent={() => EventListScreen} />
+      <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
     </TabStack>
   );
 }
@@ -69,10 +72,10 @@ export function EventsTab(): ReactNode {
 export function MoreTab(): ReactNode {
   return (
     <TabStack>
-      <Stack.Screen name="More" component={MoreTabScreen} />
-      <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
-      <Stack.Screen name="ReminderPause" component={ReminderPauseScreen} />
-      <Stack.Screen name="AppInfo" component={AppInfoScreen} />
+      <Stack.Screen name="More" getComponent={() => MoreTabScreen} />
+      <Stack.Screen name="ReminderSettings" getComponent={() => ReminderSettingsScreen} />
+      <Stack.Screen name="ReminderPause" getComponent={() => ReminderPauseScreen} />
+      <Stack.Screen name="AppInfo" getComponent={() => AppInfoScreen} />
     </TabStack>
   );
 }

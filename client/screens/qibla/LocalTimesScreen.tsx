@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { LinkItem } from '@/components/LinkItem';
 import { ListGroup } from '@/components/ListGroup';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
+import { usePauseLink } from '@/hooks/usePauseLink';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTravelState } from '@/hooks/useTravelState';
 import { useLocalizer } from '@/i18n/localizerContext';
@@ -24,10 +26,16 @@ export function LocalTimesScreen(): ReactNode {
   const { locationController } = useRuntime();
   const { t } = useLocalizer();
   const activity = useStore(locationController.status, (status) => status.activity);
+  const pauseLink = usePauseLink();
   return (
     <ScreenFrame title={t('travel.title')} onBack={navigation.goBack}>
       {/* The key resets the scroll position. */}
       <ScrollContent key={String(activity === 'searching')}>
+        {activity !== 'searching' && (
+          <ListGroup>
+            <LinkItem {...pauseLink} />
+          </ListGroup>
+        )}
         <LocalTimesContent activity={activity} />
       </ScrollContent>
     </ScreenFrame>

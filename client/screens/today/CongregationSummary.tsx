@@ -22,6 +22,7 @@ export function CongregationSummary({ period: { previous, next }, jumaTimes }: P
   const { t, formatCongregation, formatTimeList } = useLocalizer();
   const now = useCurrentTime(MINUTE_MS);
   const nextJumaTime = findNextTime(jumaTimes, now);
+  const isJumaNext = nextJumaTime !== undefined && previous.prayer === 'dhuhr';
 
   function formatNextIqama(): string | null {
     const currentIqama =
@@ -35,14 +36,14 @@ export function CongregationSummary({ period: { previous, next }, jumaTimes }: P
     return next.congregation?.kind === 'iqama' ? formatCongregation(next.congregation) : null;
   }
 
-  const iqamaText = formatNextIqama();
+  const iqamaText = isJumaNext ? null : formatNextIqama();
   return (
     <View style={styles.summary}>
       {iqamaText && <Badge tone="green" label={iqamaText} />}
       {nextJumaTime && (
         <View accessible style={[styles.juma, { backgroundColor: palette.gold }]}>
-          <AppText variant="badge" color="onGold" isCentered>
-            {previous.congregation?.kind === 'juma'
+          <AppText variant="cellStrong" color="onGold" isCentered>
+            {isJumaNext
               ? t('today.congregationIn.juma', {
                   count: countUnitsUntil(nextJumaTime, now, MINUTE_MS),
                 })
@@ -59,6 +60,15 @@ export function CongregationSummary({ period: { previous, next }, jumaTimes }: P
 
 const styles = StyleSheet.create({
   // Below this width the summary wraps under the countdown.
-  summary: { flexGrow: 1, flexBasis: 150, alignItems: 'flex-end', gap: 2 },
+  summary: {
+    flexGrow: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 2,
+    columnGap: SPACING.sm,
+  },
   juma: { maxWidth: '100%', paddingHorizontal: SPACING.sm, borderRadius: RADIUS.tile },
 });

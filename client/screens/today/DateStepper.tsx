@@ -33,12 +33,12 @@ export function DateStepper({ title, subtitle, previous, next, picker }: Props):
         style={styles.picker}
       >
         <View style={styles.titleRow}>
-          <AppText variant="label" color="green" isCentered>
+          <AppText variant="compactLabel" color="green" isCentered>
             {title}
           </AppText>
           <Icon name="chevron-down" size={14} />
         </View>
-        <AppText variant="caption" color="secondaryText" isCentered>
+        <AppText variant="rowCaption" color="secondaryText" isCentered>
           {subtitle}
         </AppText>
       </TapTarget>

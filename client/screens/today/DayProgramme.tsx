@@ -72,7 +72,7 @@ function EventLine({ event, date }: Props & { event: CalendarEvent }): ReactNode
       style={styles.line}
     >
       <Icon name="calendar-outline" size={18} />
-      <AppText variant="section" color="green" numberOfLines={1} style={styles.label}>
+      <AppText variant="compactLabel" color="green" numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
       <Icon name="chevron-forward" size={16} />

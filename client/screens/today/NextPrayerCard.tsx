@@ -17,7 +17,7 @@ import { PrayerCountdown } from './PrayerCountdown';
 const CLOCK_SIZE = 96;
 const MIN_CLOCK_SIZE = 64;
 // The texts beside the clock exceed this height only with a large system font.
-const MAX_HEIGHT_WITH_CLOCK = 125;
+const MAX_HEIGHT_WITH_CLOCK = 120;
 
 interface Props {
   period: PrayerPeriod;
@@ -34,7 +34,7 @@ export function NextPrayerCard({ period, jumaTimes }: Props): ReactNode {
     <DayCard>
       <View style={styles.columns}>
         <View style={styles.summary}>
-          <AppText variant="rowCaption" color="secondaryText">
+          <AppText variant="cell" color="secondaryText">
             {t(next.prayer === 'sunrise' ? 'today.fajrEnds' : 'today.nextPrayer')}
           </AppText>
           <AppText role="heading" variant="headline">

@@ -21,7 +21,7 @@ export function OtherDayCard({ date, today, onShowToday }: Props): ReactNode {
   return (
     <DayCard>
       <View>
-        <AppText variant="rowCaption" color="secondaryText">
+        <AppText variant="cell" color="secondaryText">
           {t('today.otherDay')}
         </AppText>
         <AppText variant="headline">{capitalizeFirstLetter(weekday)}</AppText>

@@ -90,7 +90,7 @@ function UnitLabels(): ReactNode {
 
 const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', marginTop: SPACING.xs },
-  box: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.box },
+  box: { paddingHorizontal: 6, borderRadius: RADIUS.box },
   separator: { width: SEPARATOR_WIDTH },
   labels: { flexDirection: 'row', gap: SEPARATOR_WIDTH },
   label: { flex: 1 },

@@ -56,7 +56,7 @@ export function TodayScreen({ route }: Props): ReactNode {
 
   return (
     <ScreenFrame
-      title={isolateText(config.shortName)}
+      title={config.shortName}
       subtitle={isolateText(config.city)}
       headerAction={
         <IconButton
