@@ -25,7 +25,7 @@ main, table {
 }
 main {
   display: flex; flex-direction: column;
-  max-width: 210mm; height: 275mm; margin: 0 auto; padding: 14mm 11mm 0;
+  min-width: 195mm; max-width: 210mm; height: 275mm; margin: 0 auto; padding: 14mm 11mm 0;
 }
 
 header { display: flex; align-items: center; margin-bottom: 3.5mm; }
@@ -34,9 +34,9 @@ header svg { flex: none; width: 14mm; height: 14mm; }
 .crescent { fill: ${colors.header}; }
 .mosque { flex: 1; min-width: 0; padding: 0 4mm; overflow-wrap: anywhere; }
 .mosque > * { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; }
-.mosque h1 { -webkit-line-clamp: 3; font-size: 14pt; color: ${colors.header}; }
-.mosque p { -webkit-line-clamp: 2; }
-.month { max-width: 44%; text-align: end; }
+.mosque h1 { -webkit-line-clamp: 4; font-size: 14pt; color: ${colors.header}; }
+.mosque p { -webkit-line-clamp: 3; }
+.month { max-width: 38%; text-align: end; }
 .month h2 { font-size: 21pt; color: ${colors.header}; }
 .month b { color: ${colors.green}; }
 header p { line-height: 1.4; color: ${colors.secondaryText}; }
@@ -54,7 +54,7 @@ tbody tr + tr { border-top: 0.5pt solid ${colors.divider}; }
 td.date { width: 1%; padding-inline-end: 2mm; font-size: 8pt; }
 td.date b { display: inline-block; min-width: 4.2mm; font-size: 10pt; text-align: end; }
 tr > .date:first-child { padding-inline-start: 1.5mm; }
-td.hijri { color: ${colors.green}; }
+td.hijri { font-size: 7.5pt; color: ${colors.green}; }
 td.hijri b { font-weight: normal; }
 td > * { line-height: 0; }
 sup { font-size: 6.5pt; font-weight: bold; }
@@ -83,6 +83,6 @@ footer > p { font-size: 7.5pt; color: ${colors.secondaryText}; }
 
 td.start:lang(ar) { font-size: 11.5pt; }
 td.iqama:lang(ar) { font-size: 10pt; }
-footer > p:lang(ar) { font-size: 8.5pt; }
+th.iqama:lang(ar), sup:lang(ar), footer > p:lang(ar) { font-size: 8.5pt; }
 `,
 };
