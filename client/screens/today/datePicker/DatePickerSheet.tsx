@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -24,8 +24,14 @@ export function DatePickerSheet({ selectedDate, today, onSelect, onClose }: Prop
   const windowHeight = useWindowDimensions().height;
   const selection = useMonthSelection('gregorian', selectedDate, today);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
-  // The month list takes the height of the dates that it replaces, so the sheet does not move.
-  const [datesHeight, setDatesHeight] = useState(0);
+  const [monthListHeight, setMonthListHeight] = useState(0);
+  const datesHeightRef = useRef(0);
+
+  function toggleMonthList(): void {
+    // The list takes the height of the dates that it replaces, so the sheet does not move.
+    setMonthListHeight(Math.min(datesHeightRef.current, windowHeight));
+    setIsChoosingMonth(!isChoosingMonth);
+  }
 
   function selectDate(date: IsoDate): void {
     onSelect(date);
@@ -34,18 +40,17 @@ export function DatePickerSheet({ selectedDate, today, onSelect, onClose }: Prop
 
   return (
     <BottomSheet title={t('today.chooseDate')} onClose={onClose}>
-      <MonthStepper
-        selection={selection}
-        onPressTitle={() => setIsChoosingMonth(!isChoosingMonth)}
-      />
+      <MonthStepper selection={selection} onPressTitle={toggleMonthList} />
       {isChoosingMonth ? (
-        <View style={[styles.content, { minHeight: Math.min(datesHeight, windowHeight) }]}>
+        <View style={[styles.content, { minHeight: monthListHeight }]}>
           <MonthAndYearChoice selection={selection} onDone={() => setIsChoosingMonth(false)} />
         </View>
       ) : (
         <View
           style={styles.content}
-          onLayout={({ nativeEvent }) => setDatesHeight(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => {
+            datesHeightRef.current = nativeEvent.layout.height;
+          }}
         >
           <MonthGrid
             month={selection.month}

@@ -6,19 +6,13 @@ import { TapTarget } from '@/components/TapTarget';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { describeCalendarDay } from '@/i18n/month/describeCalendarDay';
-import { createRange } from '@/lib/collections';
 import type { HijriCalendar } from '@/lib/hijri/hijriCalendar';
-import { DAYS_PER_WEEK } from '@/lib/time/durations';
-import {
-  addDays,
-  countDaysBetween,
-  type DateRange,
-  getWeekdayIndex,
-  isInRange,
-  type IsoDate,
-} from '@/lib/time/isoDate';
+import { type DateRange, getWeekdayIndex, type IsoDate, listDates } from '@/lib/time/isoDate';
 import { RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+
+// A seventh, rounded down so that a week never wraps early.
+const COLUMN_PERCENT = 14.28;
 
 interface Props {
   month: DateRange;
@@ -30,8 +24,6 @@ interface Props {
 export function MonthGrid({ month, selectedDate, today, onSelect }: Props): ReactNode {
   const { t } = useLocalizer();
   const calendar = useHijriCalendar();
-  const firstMonday = addDays(month.first, -getWeekdayIndex(month.first));
-  const weekCount = Math.floor(countDaysBetween(firstMonday, month.last) / DAYS_PER_WEEK) + 1;
   return (
     <View role="radiogroup" aria-label={t('today.chooseDate')}>
       <View aria-hidden style={styles.weekdays}>
@@ -47,26 +39,19 @@ export function MonthGrid({ month, selectedDate, today, onSelect }: Props): Reac
           </AppText>
         ))}
       </View>
-      {createRange(weekCount).map((weekIndex) => (
-        <View key={weekIndex} style={styles.week}>
-          {createRange(DAYS_PER_WEEK).map((weekdayIndex) => {
-            const date = addDays(firstMonday, weekIndex * DAYS_PER_WEEK + weekdayIndex);
-            return (
-              <View key={weekdayIndex} style={styles.column}>
-                {isInRange(date, month) && (
-                  <DateCell
-                    calendar={calendar}
-                    date={date}
-                    isSelected={date === selectedDate}
-                    isToday={date === today}
-                    onSelect={onSelect}
-                  />
-                )}
-              </View>
-            );
-          })}
-        </View>
-      ))}
+      <View style={styles.dates}>
+        <View style={{ width: `${getWeekdayIndex(month.first) * COLUMN_PERCENT}%` }} />
+        {listDates(month).map((date) => (
+          <DateCell
+            key={date}
+            calendar={calendar}
+            date={date}
+            isSelected={date === selectedDate}
+            isToday={date === today}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -92,6 +77,7 @@ function DateCell({ calendar, date, isSelected, isToday, onSelect }: DateCellPro
       aria-checked={isSelected}
       onPress={() => onSelect(date)}
       style={[
+        styles.column,
         styles.cell,
         holidayText !== null && { backgroundColor: palette.goldTint },
         isToday && { borderColor: palette.highlight },
@@ -113,10 +99,10 @@ function DateCell({ calendar, date, isSelected, isToday, onSelect }: DateCellPro
 
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row' },
-  week: { flexDirection: 'row', alignItems: 'center', minHeight: 46 },
-  column: { flex: 1 },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  column: { width: `${COLUMN_PERCENT}%` },
   cell: {
-    minWidth: 40,
+    minWidth: 0,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.tile,

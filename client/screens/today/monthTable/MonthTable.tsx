@@ -1,5 +1,5 @@
-import { type ComponentRef, Fragment, type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Surface } from '@/components/Surface';
@@ -10,14 +10,12 @@ import { listMonthNotes } from '@/i18n/month/listMonthNotes';
 import { listMonthRows } from '@/i18n/month/listMonthRows';
 import { listStartColumns } from '@/i18n/month/listStartColumns';
 import { RAMADAN } from '@/lib/hijri/ummAlQura';
-import { capitalizeFirstLetter } from '@/lib/text';
-import { clampDate, type IsoDate, parseIsoDate } from '@/lib/time/isoDate';
+import { clampDate, type IsoDate } from '@/lib/time/isoDate';
 import type { MonthSelection } from '@/screens/today/datePicker/useMonthSelection';
-import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
-import { usePalette } from '@/theme/usePalette';
+import { SPACING } from '@/theme/metrics';
 
+import { MonthTableBody } from './MonthTableBody';
 import { MonthTableHeader } from './MonthTableHeader';
-import { MonthTableRow } from './MonthTableRow';
 
 interface Props {
   selection: MonthSelection;
@@ -29,52 +27,24 @@ interface Props {
 export function MonthTable({ selection, today, onSelect, onPrint }: Props): ReactNode {
   const { calendar, month, browsableRange } = selection;
   const { config } = useRuntime();
-  const palette = usePalette();
   const localizer = useLocalizer();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   // A Hijri month can extend beyond browsableRange.
   const first = clampDate(month.first, browsableRange);
   const last = clampDate(month.last, browsableRange);
   const rows = listMonthRows(localizer, config, calendar, { first, last });
   const columns = listStartColumns(localizer, rows);
-
-  /** A Hijri month spans two Gregorian months, so a day number can occur twice. */
-  function needsMonthHeading(date: IsoDate): boolean {
-    return month.system === 'hijri' && (date === first || parseIsoDate(date).day === 1);
-  }
-
-  function scrollToRow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const y = Math.max(0, layout.y - MIN_TARGET_SIZE);
-    scrollViewRef.current?.scrollTo({ y, animated: false });
-  }
+  const isRamadan = rows.every(({ hijriDate }) => hijriDate.month === RAMADAN);
 
   return (
     <Surface style={styles.card}>
-      <MonthTableHeader
+      <MonthTableHeader columns={columns} isRamadan={isRamadan} />
+      <MonthTableBody
+        system={month.system}
+        rows={rows}
         columns={columns}
-        isRamadan={rows.every(({ hijriDate }) => hijriDate.month === RAMADAN)}
-      />
-      <ScrollView ref={scrollViewRef}>
-        {rows.map((row) => (
-          <Fragment key={row.day.date}>
-            {needsMonthHeading(row.day.date) && (
-              <AppText
-                role="heading"
-                variant="cellStrong"
-                style={[styles.monthHeading, { backgroundColor: palette.mutedSurface }]}
-              >
-                {capitalizeFirstLetter(localizer.formatDate(row.day.date, 'monthAndYear'))}
-              </AppText>
-            )}
-            <MonthTableRow
-              row={row}
-              columns={columns}
-              isToday={row.day.date === today}
-              onSelect={onSelect}
-              onLayout={row.day.date === today ? scrollToRow : undefined}
-            />
-          </Fragment>
-        ))}
+        today={today}
+        onSelect={onSelect}
+      >
         <View style={styles.footer}>
           {listMonthNotes(localizer, rows).map((note) => (
             <AppText key={note} variant="caption" color="secondaryText">
@@ -87,13 +57,12 @@ export function MonthTable({ selection, today, onSelect, onPrint }: Props): Reac
             onPress={onPrint}
           />
         </View>
-      </ScrollView>
+      </MonthTableBody>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },
-  monthHeading: { padding: SPACING.xs },
   footer: { gap: SPACING.sm, padding: SPACING.md },
 });
