@@ -1,11 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { useLayoutDirection } from '@/i18n/localizerContext';
+import iconGlyphs from '@/theme/iconGlyphs.json';
+import { FONT_FAMILY } from '@/theme/typography';
 import type { ColorToken } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** `npm run font:build -- <name>` adds an icon of Ionicons. */
+export type IconName = keyof typeof iconGlyphs;
 
 interface Props {
   name: IconName;
@@ -22,5 +25,13 @@ const RIGHT_TO_LEFT_NAMES: Partial<Record<IconName, IconName>> = {
 export function Icon({ name, color = 'green', size = 22 }: Props): ReactNode {
   const palette = usePalette();
   const mirroredName = useLayoutDirection() === 'rtl' ? RIGHT_TO_LEFT_NAMES[name] : undefined;
-  return <Ionicons aria-hidden name={mirroredName ?? name} color={palette[color]} size={size} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color: palette[color], fontSize: size }]}>
+      {String.fromCodePoint(iconGlyphs[mirroredName ?? name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: FONT_FAMILY.icons, userSelect: 'none' },
+});

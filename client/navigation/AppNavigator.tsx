@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { SheetCloseSignalContext } from '@/components/BottomSheet';
@@ -43,6 +43,9 @@ export function AppNavigator(): ReactNode {
     return isLoaded && !data.isLanguageConfirmed;
   });
 
+  // The sheet renders after Today's first frame.
+  const isSheetRendered = useDeferredValue(true, false);
+
   useEffect(() => {
     if (reminderResponse?.action === 'prayed') {
       navigationRef.navigate('tracker', { screen: 'Tracker', pop: true });
@@ -76,7 +79,7 @@ export function AppNavigator(): ReactNode {
           <Tabs.Screen name="events" component={EventsTab} />
           <Tabs.Screen name="more" component={MoreTab} />
         </Tabs.Navigator>
-        {isLanguageSheetOpen && <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />}
+        {isLanguageSheetOpen && isSheetRendered && <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />}
       </SheetCloseSignalContext>
     </NavigationContainer>
   );

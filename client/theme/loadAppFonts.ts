@@ -1,5 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-// The package roots would bundle every weight and every icon font.
+// The package root would bundle every weight.
 import { Cairo_400Regular } from '@expo-google-fonts/cairo/400Regular';
 import { Cairo_700Bold } from '@expo-google-fonts/cairo/700Bold';
 import { loadAsync } from 'expo-font';
@@ -11,6 +10,6 @@ export function loadAppFonts(): Promise<void> {
   return loadAsync({
     [FONT_FAMILY.regular]: Cairo_400Regular,
     [FONT_FAMILY.bold]: Cairo_700Bold,
-    ...Ionicons.font,
+    [FONT_FAMILY.icons]: require('../../assets/fonts/icons.ttf'),
   }).catch(() => undefined);
 }
