@@ -80,6 +80,14 @@ describe('a rejection', () => {
     );
   });
 
+  test('names the Dhuhr iqama cell if two rows differ in its Juma sittings', async () => {
+    const rows = [`${FRIDAY_ROW},12:45/13:30`, `${FRIDAY_ROW},12:45/13:45`];
+
+    await expect(importLines([`${HEADER},Dhuhr Iqama`, ...rows])).rejects.toThrow(
+      'column H "Dhuhr Iqama": "12:45/13:45" conflicts',
+    );
+  });
+
   test('names a file without a table, even beside a valid one', async () => {
     await expect(importContents({ 'a.csv': THURSDAY_ROW, 'b.csv': HEADER })).rejects.toThrow(
       'b.csv: no row has 3 or more times',

@@ -20,7 +20,7 @@ test('formatFallbackTimes tells repeated dates from calculated ones', () => {
   const config = createTestConfig({}, { '2027-01-04': TIMETABLE_DAY, '2027-01-06': TIMETABLE_DAY });
 
   expect(formatFallbackTimes(config).slice(1)).toEqual([
-    '  calculated          2027-01-05, 2027-01-07 – 2028-01-03, 2028-01-05',
+    '  calculated          2027-01-05, 2027-01-07 – 2028-01-03, 2028-01-05, 2028-01-07 – 2028-01-31',
     '  repeated from 2027  2028-01-04, 2028-01-06',
   ]);
 });

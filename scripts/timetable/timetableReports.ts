@@ -7,12 +7,18 @@ import type { PrayerConfig } from '@/lib/prayer/PrayerConfig';
 import { PRAYER_KEYS } from '@/lib/prayer/prayerKeys';
 import { findTimetableRange, type Timetable } from '@/lib/prayer/timetable';
 import { countMinutesBetween } from '@/lib/time/durations';
-import { addDays, type DateRange, type IsoDate, listDates } from '@/lib/time/isoDate';
+import {
+  addDays,
+  type DateRange,
+  getMonthRange,
+  type IsoDate,
+  listDates,
+} from '@/lib/time/isoDate';
 
 import { formatCount, formatReportLine } from './messageParts';
 
-// The report covers this many days after the timetable's end.
-const REPORTED_DAY_COUNT = 365;
+// The report covers this many months after the one in which the timetable ends.
+const REPORTED_MONTH_COUNT = 12;
 
 /** dates must be in ascending order. */
 function listConsecutiveRanges(dates: IsoDate[]): DateRange[] {
@@ -49,13 +55,13 @@ export function formatCoverage(timetable: Timetable): string[] {
 export function formatFallbackTimes(config: PrayerConfig): string[] {
   const { timetable, timetableRange } = config;
   if (!timetableRange) return [];
-  const range = { ...timetableRange, last: addDays(timetableRange.last, REPORTED_DAY_COUNT) };
+  const { last } = getMonthRange(timetableRange.last, REPORTED_MONTH_COUNT);
   const datesByRepeatedYear = groupByKey(
-    listMissingDates(timetable, range),
+    listMissingDates(timetable, { first: timetableRange.first, last }),
     (date) => findRepeatedTimes(config, date)?.repeatedYear,
   );
   return [
-    'Other dates, up to a year after the end, get the iqama and Juma of mosque.json and these times:',
+    `Other dates until ${last} get the iqama and Juma of mosque.json, and these times:`,
     ...[...datesByRepeatedYear].map(([year, dates]) =>
       formatReportLine(year ? `repeated from ${year}` : 'calculated', formatDates(dates)),
     ),

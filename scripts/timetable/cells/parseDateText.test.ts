@@ -1,3 +1,5 @@
+import { formatIsoDate, getYearRange, listDates } from '@/lib/time/isoDate';
+
 import { parseDateText, parseDayText, parseMonthText } from './parseDateText';
 
 test.each([
@@ -27,6 +29,19 @@ test.each(['06.03.', '6/3', '6-Mar', '6-mrt', 'Sat Mar 6', 'sub, 6. mar', '6. ma
   'parseDateText reads "%s" as 6 March without a year',
   (text) => {
     expect(parseDateText(text)).toEqual({ month: 3, day: 6 });
+  },
+);
+
+test.each(['en', 'de', 'bs', 'ar-EG', 'tr', 'fr', 'nl'])(
+  'parseDateText reads every day of a year as Intl abbreviates it in %s',
+  (locale) => {
+    const options = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' };
+    const { format } = new Intl.DateTimeFormat(locale, options);
+    const dates = listDates(getYearRange(2027));
+
+    const fields = dates.map((date) => parseDateText(format(new Date(date))));
+
+    expect(fields.map((field) => formatIsoDate({ ...field, year: 2027 }))).toEqual(dates);
   },
 );
 

@@ -9,6 +9,8 @@ const TIME_SEPARATOR_PATTERN = / ?[/,;&|+] ?| (?:and|und|i|ve|et|و) |(?<![:h]) 
 const DELAY_PATTERN = /^\+? ?(?<minutes>\d{1,3})(?: ?min(?:s|ute[ns]?|uta)?\.?)?(?: after)?$/i;
 const BLANK_PATTERN = /^[\p{Dash}: ]*$/u;
 
+/** A table may omit sunrise. */
+export const MIN_TIMES_PER_DAY = 5;
 // A larger number is more likely a time without its colon, such as 130 for 1:30.
 const MAX_DELAY_MINUTES = 120;
 const HOURS_PER_HALF_DAY = 12;

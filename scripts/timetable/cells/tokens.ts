@@ -12,7 +12,8 @@ export function isNumberToken(token: string): boolean {
 /** Returns the words and numbers of text. Unlike listNormalizedWords, it keeps every script. */
 export function listTokens(text: string): string[] {
   if (text.length > MAX_TEXT_LENGTH) return [];
-  return (text.match(TOKEN_PATTERN) ?? []).map(
+  // Arabic text that is copied from a PDF has presentation forms, which NFKC maps to letters.
+  return (text.normalize('NFKC').match(TOKEN_PATTERN) ?? []).map(
     (token) => listNormalizedWords(token).join('') || token.toLowerCase(),
   );
 }

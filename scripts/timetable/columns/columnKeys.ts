@@ -13,6 +13,7 @@ export const CONGREGATION_KEYS = [...OBLIGATORY_PRAYERS.map(getIqamaKey), 'juma'
 export const TIME_KEYS = [...PRAYER_KEYS, ...CONGREGATION_KEYS] as const;
 export const COLUMN_KEYS = ['date', ...TIME_KEYS] as const;
 
+export type TimeKey = (typeof TIME_KEYS)[number];
 export type ColumnKey = (typeof COLUMN_KEYS)[number];
 
 export type ColumnMap = Partial<Record<ColumnKey, Column>>;

@@ -50,9 +50,9 @@ function listCandidates(table: Table, startColumns: ColumnMap): Map<ColumnKey, C
     if (isTableMirrored && isBareMarker(ownHeader)) {
       return findColumnPrayer(table.columns[index + 1], startColumns);
     }
-    if (isBareMarker(header)) return findColumnPrayer(table.columns[index - 1], startColumns);
-    return header.name
-      ? findColumnPrayer(column, startColumns)
+    if (header.name) return findColumnPrayer(column, startColumns);
+    return isBareMarker(ownHeader)
+      ? findColumnPrayer(table.columns[index - 1], startColumns)
       : findPrayerByWords(column, startColumns);
   }
 
@@ -67,7 +67,7 @@ function listCandidates(table: Table, startColumns: ColumnMap): Map<ColumnKey, C
   // In a vaktija that has both, Zora is dawn and Sabah is when the mosque prays.
   const hasZora = table.columns.some(({ header }) => header.terms.has('zora'));
   if (hasZora && candidatesByKey.get('fajr_iqama')?.length === 0) {
-    const sabahColumns = unusedColumns.filter(({ header }) => header.terms.has('sabah'));
+    const sabahColumns = unusedColumns.filter(({ header }) => header.name?.term === 'sabah');
     candidatesByKey.set('fajr_iqama', sabahColumns);
   }
   return candidatesByKey;

@@ -1,7 +1,8 @@
 import type { ZonedCoordinates } from '@/lib/prayer/solarDay';
 import type { ClockTime } from '@/lib/time/clockTime';
+import type { IsoDate } from '@/lib/time/isoDate';
 
-import { TIME_KEYS } from '../columns/columnKeys';
+import { TIME_KEYS, type TimeKey } from '../columns/columnKeys';
 import { findSolarViolation } from '../findSolarViolation';
 import { formatRowPosition } from '../messageParts';
 import type { ParsedRow } from './parseRowTimes';
@@ -23,25 +24,30 @@ function checkSolarRanges(parsedRow: ParsedRow, location: ZonedCoordinates): voi
   throw new RowError(parsedRow, columns[prayer], `${shiftNote}as ${prayer} ${problem}`);
 }
 
+function checkConflict(parsedRow: ParsedRow, earlierRow: ParsedRow, key: TimeKey): void {
+  const { columns, times } = parsedRow;
+  const earlierValue = formatValue(earlierRow.times[key]);
+  if (formatValue(times[key]) === earlierValue) return;
+  throw new RowError(
+    parsedRow,
+    key === 'juma' ? (columns.juma ?? columns.dhuhr_iqama) : columns[key],
+    `conflicts with ${formatRowPosition(earlierRow.table.sheet, earlierRow.row)}, which has ${earlierValue} for the same date`,
+  );
+}
+
 export function createRowValidator(location: ZonedCoordinates): RowValidator {
-  // The first valid row that has each value, by date and key. Files may differ in their columns.
-  const firstRows = new Map<string, ParsedRow>();
+  // Files may differ in their columns, so each key of a date has its own first row.
+  const firstRowsByDate = new Map<IsoDate, Partial<Record<TimeKey, ParsedRow>>>();
 
   return (parsedRow) => {
     const { date, times } = parsedRow;
-    const isNewDate = !firstRows.has(`${date} fajr`);
-    if (isNewDate) checkSolarRanges(parsedRow, location);
+    if (!firstRowsByDate.has(date)) checkSolarRanges(parsedRow, location);
 
+    const firstRows = firstRowsByDate.get(date) ?? {};
     for (const key of TIME_KEYS.filter((timeKey) => timeKey in times)) {
-      const firstRow = firstRows.get(`${date} ${key}`) ?? parsedRow;
-      firstRows.set(`${date} ${key}`, firstRow);
-      const firstValue = formatValue(firstRow.times[key]);
-      if (formatValue(times[key]) === firstValue) continue;
-      throw new RowError(
-        parsedRow,
-        parsedRow.columns[key],
-        `conflicts with ${formatRowPosition(firstRow.table.sheet, firstRow.row)}, which has ${firstValue} for the same date`,
-      );
+      firstRows[key] ??= parsedRow;
+      checkConflict(parsedRow, firstRows[key], key);
     }
+    firstRowsByDate.set(date, firstRows);
   };
 }

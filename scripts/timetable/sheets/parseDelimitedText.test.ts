@@ -1,3 +1,5 @@
+import { FRIDAY_ROW, HEADER, THURSDAY_ROW } from '@test/timetableImport';
+
 import { parseDelimitedText } from './parseDelimitedText';
 
 test.each([
@@ -20,6 +22,17 @@ test('a row has the number of the line on which it starts', () => {
 test('an unclosed quotation mark is rejected with its line', () => {
   expect(() => parseDelimitedText('table.csv', 'a\n\n"b\nc')).toThrow(
     'table.csv line 3: a quotation mark (") is not closed',
+  );
+});
+
+test.each([
+  ['in a notes column', `${FRIDAY_ROW},"`],
+  ['around a line break', `",${FRIDAY_ROW}`],
+])('two ditto marks %s are rejected', (_, lastLine) => {
+  const text = [`${HEADER},Note`, `${THURSDAY_ROW},"`, lastLine].join('\n');
+
+  expect(() => parseDelimitedText('table.csv', text)).toThrow(
+    'table.csv line 2: a quotation mark (") joins 2 lines',
   );
 });
 

@@ -3,7 +3,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { InputError } from '@/lib/InputError';
 
 import { createRow, type Row, type Sheet } from './Sheet';
-import { countEmbeddedTimes } from '../cells/parseTimeText';
+import { countEmbeddedTimes, MIN_TIMES_PER_DAY } from '../cells/parseTimeText';
 
 const DELIMITERS = [',', ';', '\t'];
 const EMPTY_ROW_PATTERN = /^[,;\s]+$/;
@@ -37,6 +37,15 @@ function splitLines(filePath: string, text: string): string[] {
   return lines;
 }
 
+/** Ditto marks at the end of one line and the start of the next would make one row of two days. */
+function checkRowLines(filePath: string, lineNumber: number, rowLines: string[]): void {
+  const dayLines = rowLines.filter((line) => countEmbeddedTimes(line) >= MIN_TIMES_PER_DAY);
+  if (dayLines.length <= 1) return;
+  throw new InputError(
+    `${filePath} line ${lineNumber}: a quotation mark (") joins ${dayLines.length} lines with times into one row. If it is a ditto mark, write the value instead.`,
+  );
+}
+
 export function parseDelimitedText(filePath: string, text: string): Sheet {
   const lines = splitLines(filePath, text);
   const rows: Row[] = [];
@@ -56,7 +65,9 @@ export function parseDelimitedText(filePath: string, text: string): Sheet {
       relax_quotes: true,
       skip_empty_lines: true,
       on_record: (cells, context) => {
-        rows.push(createRow(getNextLineNumber(), cells));
+        const lineNumber = getNextLineNumber();
+        checkRowLines(filePath, lineNumber, lines.slice(lineNumber - 1, context.lines));
+        rows.push(createRow(lineNumber, cells));
         parsedLineCount = context.lines;
         return null;
       },

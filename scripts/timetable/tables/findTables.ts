@@ -1,7 +1,7 @@
 import { InputError } from '@/lib/InputError';
 
 import { parseDateText } from '../cells/parseDateText';
-import { countEmbeddedTimes, isTimeText } from '../cells/parseTimeText';
+import { countEmbeddedTimes, isTimeText, MIN_TIMES_PER_DAY } from '../cells/parseTimeText';
 import { formatRowPosition, quoteText } from '../messageParts';
 import { createColumns } from './createColumns';
 import { parseHeader } from './parseHeader';
@@ -11,22 +11,22 @@ import type { Row, Sheet } from '../sheets/Sheet';
 // Fewer than a day has, so that a row with a mistyped time is rejected and not skipped.
 export const MIN_DATA_ROW_TIMES = 3;
 const MIN_HEADER_WORDS = 2;
-const TIMES_PER_DAY = 5;
 
 function isDataRow({ cells }: Row): boolean {
   return cells.filter(isTimeText).length >= MIN_DATA_ROW_TIMES;
 }
 
 /** True for a row such as "2027-02-03,closed,closed". */
-function isDateWithoutTimes({ cells }: Row): boolean {
-  return cells.some((cell) => parseDateText(cell)) && !cells.some((cell) => parseHeader(cell).name);
+function isDateWithoutTimes({ cells }: Row, areTimeColumns: boolean[]): boolean {
+  const hasDate = cells.some((cell, index) => !areTimeColumns[index] && parseDateText(cell));
+  return hasDate && cells.filter((cell) => parseHeader(cell).name).length < MIN_HEADER_WORDS;
 }
 
 function isHeaderRow(row: Row, areTimeColumns: boolean[]): boolean {
   const wordCells = row.cells.filter(
     (cell, index) => areTimeColumns[index] && /[\p{L}\uFFFD]/u.test(cell) && !isTimeText(cell),
   );
-  return wordCells.length >= MIN_HEADER_WORDS && !isDateWithoutTimes(row);
+  return wordCells.length >= MIN_HEADER_WORDS && !isDateWithoutTimes(row, areTimeColumns);
 }
 
 function listHeaderRows(precedingRows: Row[], dataRow: Row): Row[] {
@@ -42,10 +42,10 @@ function isSittingList(cell: string): boolean {
 
 /** Throws an InputError if one of texts holds a whole day, which the import would lose. */
 function checkEmbeddedTimes(sheet: Sheet, row: Row, texts: string[]): void {
-  const text = texts.find((candidate) => countEmbeddedTimes(candidate) >= TIMES_PER_DAY);
+  const text = texts.find((candidate) => countEmbeddedTimes(candidate) >= MIN_TIMES_PER_DAY);
   if (text === undefined) return;
   throw new InputError(
-    `${formatRowPosition(sheet, row)}: ${quoteText(text)} holds ${countEmbeddedTimes(text)} times that are not in cells of their own. Likely cause: a line with another delimiter, or a quotation mark (") that is used as a ditto mark.`,
+    `${formatRowPosition(sheet, row)}: ${quoteText(text)} holds ${countEmbeddedTimes(text)} times that are not in cells of their own. Likely cause: a line with another delimiter, or one in quotation marks.`,
   );
 }
 
@@ -84,7 +84,7 @@ export function listSkippedRowWarnings(sheet: Sheet): string[] {
     .filter(
       ({ cells }) =>
         cells.some((cell) => countEmbeddedTimes(cell) > 0 && !parseDateText(cell)) ||
-        cells.filter((cell) => /^\p{Nd}/u.test(cell)).length >= TIMES_PER_DAY,
+        cells.filter((cell) => /^\p{Nd}/u.test(cell)).length >= MIN_TIMES_PER_DAY,
     )
     .map(
       (row) =>

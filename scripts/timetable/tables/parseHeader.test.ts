@@ -9,6 +9,7 @@ test.each([
   ["Heure de l'Icha", 'isha'],
   ['Jumu’ah', 'juma'],
   ['أذان الْعَصْر', 'asr'],
+  ['\ufe8d\ufedf\ufecc\ufebc\ufeae', 'asr'],
   ['Nachmittagsgebet', 'asr'],
   ['Juma / Dhuhr', 'dhuhr'],
   ['Imsaku', undefined],

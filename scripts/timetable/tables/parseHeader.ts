@@ -26,6 +26,7 @@ const SPELLINGS = {
 type HeaderTerm = keyof typeof SPELLINGS;
 
 interface TimeName {
+  term: HeaderTerm;
   time: PrayerKey | 'juma';
   /** Of several columns for one time, those with the lowest rank qualify. */
   rank: number;
@@ -43,7 +44,7 @@ export interface Header {
 export const PRIMARY_RANK = 1;
 
 // Of several names in one header, the first in this list counts.
-const TIME_NAMES: (TimeName & { term: HeaderTerm })[] = [
+const TIME_NAMES: TimeName[] = [
   { term: 'fajr', time: 'fajr', rank: 1 },
   { term: 'zora', time: 'fajr', rank: 1 },
   { term: 'imsak', time: 'fajr', rank: 2 },
@@ -69,10 +70,7 @@ const APOSTROPHE_PATTERN = /(?:\b[dl])?['‘’`´]/gi;
 
 export function parseHeader(text: string): Header {
   const words = listWords(
-    text
-      .replace(CAMEL_CASE_BOUNDARY_PATTERN, ' ')
-      .replace(APOSTROPHE_PATTERN, '')
-      .normalize('NFKC'),
+    text.replace(CAMEL_CASE_BOUNDARY_PATTERN, ' ').replace(APOSTROPHE_PATTERN, ''),
   );
   const terms = new Set(words.flatMap((word) => TERMS_BY_WORD.get(word) ?? []));
   return {
