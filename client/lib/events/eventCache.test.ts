@@ -19,6 +19,12 @@ test.each([
 });
 
 test.each([
+  [
+    'missing at the last start of a capped list',
+    'removed',
+    { ...LECTURE, id: 'other' },
+    { hasMoreEvents: true },
+  ],
   ['in the cache', 'scheduled', LECTURE, {}],
   ['missing from a complete list', 'removed', YOUTH_CAMP, {}],
   ['after the end of a capped list', 'scheduled', YOUTH_CAMP, { hasMoreEvents: true }],

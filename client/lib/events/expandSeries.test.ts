@@ -126,6 +126,14 @@ test('an override takes the title of a series whose DTSTART and RDATE are past',
   expect(events).toMatchObject([{ title: 'Class' }]);
 });
 
+test('an EXDATE excludes an occurrence that has been in progress for days', () => {
+  const lines = ['UID:a', 'SUMMARY:Camp', 'DTSTART:20270301T100000Z', 'DURATION:P2W'];
+
+  expect(listStarts([...lines, 'RRULE:FREQ=MONTHLY;COUNT=2', 'EXDATE:20270301T100000Z'])).toEqual([
+    '04-01T10:00',
+  ]);
+});
+
 test('a date-only EXDATE excludes that day of a timed series', () => {
   expect(listStarts([...SERIES, THREE_WEEKS, 'EXDATE;VALUE=DATE:20270322'])).toEqual([
     '03-15T17:00',

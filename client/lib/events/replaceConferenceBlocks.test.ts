@@ -13,6 +13,7 @@ test.each([
     `${BLOCK}\nA\n${BLOCK}`,
     'https://meet.example.org/abc\nA\nhttps://meet.example.org/abc',
   ],
+  ['accepts an indented delimiter', ` ${BLOCK}`, 'https://meet.example.org/abc'],
   ['removes a block without a URL', `A\n\n${DELIMITER}\nDo not edit.\n${DELIMITER}`, 'A'],
   ['keeps the text after a single delimiter', `${DELIMITER}\nA`, `${DELIMITER}\nA`],
 ])('replaceConferenceBlocks %s', (_, text, expectedText) => {
