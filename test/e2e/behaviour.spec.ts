@@ -44,6 +44,7 @@ for (const [language, expectedDate] of [
   }) => {
     await openPreview(page, language);
 
+    await page.getByRole('timer').hover();
     await page.mouse.move(260, 450);
     await page.mouse.down();
     await page.mouse.move(100, 450, { steps: 8 });

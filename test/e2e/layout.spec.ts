@@ -12,6 +12,13 @@ const DISPLAYS = [
   { width: 320, height: 568, fontScale: 2 },
 ];
 
+/** Opens a mosque with a long name at 390x844, with a notch and a home bar. */
+async function openWithSafeAreas(page, language, now) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  await openPreview(page, language, { mosque: 'stuttgart', now });
+}
+
 for (const language of LANGUAGES) {
   for (const { width, height, fontScale } of DISPLAYS) {
     test(`no screen has a layout violation in ${language} at ${width}x${height} with font scale ${fontScale}`, async ({
@@ -40,17 +47,22 @@ for (const language of LANGUAGES) {
     });
   }
 
-  test(`in ${language} the card and all six rows fit 390x844 with a notch and a home bar`, async ({
-    page,
-    context,
-  }) => {
-    const session = await context.newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  for (const [dayName, now] of [
+    ['an ordinary day', '2027-01-07T13:00+01:00'],
+    ['a Friday before dawn', '2027-01-15T05:00+01:00'],
+  ]) {
+    test(`in ${language} the six rows and the next event fit on ${dayName}`, async ({ page }) => {
+      await openWithSafeAreas(page, language, now);
 
-    await openPreview(page, language);
+      await expect(page.getByRole('button', { name: /Totengebet/ })).toBeInViewport({ ratio: 1 });
+      await expect(page.getByRole('group').nth(5)).toBeInViewport({ ratio: 1 });
+    });
+  }
 
-    await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
-    await expect(page.getByRole('group').nth(5)).toBeInViewport({ ratio: 1 });
+  test(`in ${language} the Eid prayer is visible on the morning of Eid`, async ({ page }) => {
+    await openWithSafeAreas(page, language, '2027-03-09T06:55+01:00');
+
+    await expect(page.getByRole('button', { name: /Festgebet/ })).toBeInViewport({ ratio: 1 });
   });
 }
 

@@ -66,6 +66,8 @@ export function listSmallTargets(page: Page) {
     .evaluateAll((elements) =>
       elements
         .filter((element) => element.checkVisibility())
+        // The row around a Switch toggles it too.
+        .filter((element) => !element.matches('input[role=switch]'))
         .filter(
           ({ offsetWidth, offsetHeight, role }) =>
             offsetHeight < 44 || offsetWidth < (role === 'radio' ? 40 : 44),

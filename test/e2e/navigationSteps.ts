@@ -18,6 +18,7 @@ export function listNavigationSteps(page: Page, language: Language): NavigationS
     page.getByRole(role, { name }).last();
   const findButton = (name: string) => findControl('button', name);
   const closeStep = { control: findButton(t('common.close')) };
+  const backStep = { control: page.getByRole('button', { name: t('common.back'), exact: true }) };
   const createSheetSteps = (screenName: string, buttonName: string) => [
     { screenName, control: findButton(buttonName) },
     closeStep,
@@ -33,6 +34,9 @@ export function listNavigationSteps(page: Page, language: Language): NavigationS
     { screenName: 'Tracker', control: findControl('tab', t('tabs.tracker')) },
     { screenName: 'Tracker after an entry', control: findControl('checkbox', t('prayers.fajr')) },
     { screenName: 'tracker day', control: page.getByRole('button').last() },
+    backStep,
+    { screenName: 'tracker year', control: findButton(t('tracker.year.title')) },
+    { screenName: 'excused range', control: findButton(t('tracker.range.title')) },
     { screenName: 'Qibla', control: findControl('tab', t('tabs.qibla')) },
     { screenName: 'place search', control: findButton(t('location.change')) },
     { screenName: 'Events', control: findControl('tab', t('tabs.events')) },
@@ -42,10 +46,18 @@ export function listNavigationSteps(page: Page, language: Language): NavigationS
     ...createSheetSteps('bank transfer sheet', t('bank.title')),
     ...createSheetSteps('lead time sheet', t('reminders.leadTime')),
     ...createSheetSteps('Juma lead time sheet', t('reminders.jumaLeadTime')),
+    { screenName: 'reminder settings', control: findButton(t('reminders.moreSettings')) },
+    { screenName: 'reminder pause', control: findButton(t('reminders.pause.title')) },
+    ...createSheetSteps('resume date sheet', t('reminders.pause.untilDate')),
+    { screenName: 'active pause', control: findButton(t('reminders.pause.oneWeek')) },
+    backStep,
+    backStep,
+    ...createSheetSteps('backup sheet', t('backup.save')),
+    ...createSheetSteps('delete sheet', t('backup.delete')),
     ...createSheetSteps('theme sheet', t('settings.theme')),
     ...createSheetSteps('Hijri adjustment sheet', t('settings.hijriAdjust')),
     { screenName: 'About', control: findButton(t('about.title')) },
-    { control: findButton(t('common.back')) },
+    backStep,
     { screenName: 'language sheet', control: findButton(t('settings.language')) },
     {
       screenName: 'restart prompt',
