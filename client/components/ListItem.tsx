@@ -8,7 +8,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
 export interface ListItemContent {
-  icon: IconName;
+  icon?: IconName;
   label: string;
   subtitle?: string;
 }
@@ -21,7 +21,7 @@ interface Props extends ListItemContent {
 export function ListItem({ icon, label, subtitle, children }: Props): ReactNode {
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} />
+      {icon && <IconTile icon={icon} />}
       <View style={styles.texts}>
         <AppText variant="label">{label}</AppText>
         {subtitle !== undefined && (

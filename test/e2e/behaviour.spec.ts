@@ -109,14 +109,15 @@ for (const language of ['en', 'ar'] as const) {
 
     await page.getByRole('tab').nth(2).click();
 
-    const measureMarkerDegrees = () =>
-      page.locator('circle[r="22"]').evaluate((marker) => {
-        const markerMatrix = marker.getScreenCTM();
-        const dialMatrix = marker.ownerSVGElement.getScreenCTM();
-        return (
-          (Math.atan2(markerMatrix.e - dialMatrix.e, dialMatrix.f - markerMatrix.f) * 180) / Math.PI
-        );
-      });
+    async function measureMarkerDegrees() {
+      const [marker, dial] = await Promise.all(
+        [22, 136].map(async (radius) => {
+          const { x, y, width, height } = await page.locator(`circle[r="${radius}"]`).boundingBox();
+          return { x: x + width / 2, y: y + height / 2 };
+        }),
+      );
+      return (Math.atan2(marker.x - dial.x, dial.y - marker.y) * 180) / Math.PI;
+    }
     await expect.poll(measureMarkerDegrees).toBeCloseTo(46.7, 0);
   });
 }

@@ -1,6 +1,6 @@
 import { groupByKey } from '@/lib/collections';
 import { DAY_MS } from '@/lib/time/durations';
-import { addDays, type DateRange, isInRange, type IsoDate } from '@/lib/time/isoDate';
+import { addDays, type DateRange, type IsoDate } from '@/lib/time/isoDate';
 import { convertToWallTime, createZonedInstant, getZonedDate } from '@/lib/time/timezone';
 
 export interface CalendarEvent {
@@ -84,16 +84,4 @@ export function groupEventsByDate(
     const { first } = getEventDates(event, timezone);
     return first < today ? today : first;
   });
-}
-
-/** Prefers an event that starts on date to one that only continues through it. */
-export function findEventOnDate(
-  events: CalendarEvent[],
-  date: IsoDate,
-  timezone: string,
-): CalendarEvent | undefined {
-  const eventsOnDate = events.filter((event) => isInRange(date, getEventDates(event, timezone)));
-  return (
-    eventsOnDate.find((event) => getEventDates(event, timezone).first === date) ?? eventsOnDate[0]
-  );
 }

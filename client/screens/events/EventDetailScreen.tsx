@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
+import { Caption } from '@/components/Caption';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { PinnedNotice } from '@/components/PinnedNotice';
@@ -12,6 +13,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { Surface } from '@/components/Surface';
 import { TextButton } from '@/components/TextButton';
 import { useHandoff } from '@/hooks/useHandoff';
+import { useMosqueTimeCaption } from '@/hooks/useMosqueTimeCaption';
 import { useRuntime } from '@/hooks/useRuntime';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
@@ -30,6 +32,7 @@ export function EventDetailScreen({
   const navigation = useNavigation();
   const { config, services, stores } = useRuntime();
   const { t, isolateText } = useLocalizer();
+  const mosqueTimeCaption = useMosqueTimeCaption();
   const { failureNotice, openLink, trackHandoff } = useHandoff();
   // A refresh can change or remove the event while this screen is open.
   const cache = useStore(stores.eventCache, ({ data }) => data);
@@ -55,6 +58,7 @@ export function EventDetailScreen({
     <ScreenFrame title={t('events.detailTitle')} onBack={navigation.goBack}>
       <PinnedNotice notice={statusNotice} />
       <ScrollContent>
+        <Caption text={mosqueTimeCaption} />
         <AppText
           role="heading"
           variant="title"

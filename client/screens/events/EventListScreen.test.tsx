@@ -69,3 +69,12 @@ test('Today has no event line on a day without events', async () => {
 
   expect(screen.queryByText(/Evening lecture|Youth camp/)).toBeNull();
 });
+
+test("in another timezone a caption says that the times are the mosque's", async () => {
+  const { clock } = await renderApp();
+  clock.deviceTimezone = 'Asia/Riyadh';
+
+  await pressControl('tab', 'Events');
+
+  expect(screen.getByText('Times are local to the mosque in Berlin.')).toBeVisible();
+});

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { RefreshControl, SectionList, StyleSheet } from 'react-native';
 
+import { Caption } from '@/components/Caption';
 import { GroupTitle } from '@/components/GroupTitle';
 import { StatusMessage } from '@/components/StatusMessage';
+import { useMosqueTimeCaption } from '@/hooks/useMosqueTimeCaption';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useUpcomingEvents } from '@/hooks/useUpcomingEvents';
 import { useLocalizer } from '@/i18n/localizerContext';
@@ -28,6 +30,7 @@ export function EventSections({ cache }: Props): ReactNode {
   const palette = usePalette();
   const { t, formatDate, joinCaption } = useLocalizer();
   const { events, now } = useUpcomingEvents();
+  const mosqueTimeCaption = useMosqueTimeCaption();
   const [isPulling, setIsPulling] = useState(false);
   const isOutdated = isCacheOutdated(cache, now, config.timezone);
   const hasEvents = events.length > 0;
@@ -73,11 +76,14 @@ export function EventSections({ cache }: Props): ReactNode {
         />
       )}
       ListHeaderComponent={
-        <LastUpdatedLine
-          fetchedAt={cache.fetchedAt}
-          hasEvents={hasEvents}
-          isOutdated={isOutdated}
-        />
+        <>
+          <LastUpdatedLine
+            fetchedAt={cache.fetchedAt}
+            hasEvents={hasEvents}
+            isOutdated={isOutdated}
+          />
+          <Caption text={mosqueTimeCaption} />
+        </>
       }
       ListFooterComponent={cache.hasMoreEvents && hasEvents ? <MoreEventsFooter /> : undefined}
       ListEmptyComponent={

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
+import { Caption } from '@/components/Caption';
 import { StatusMessage } from '@/components/StatusMessage';
 import { useRuntime } from '@/hooks/useRuntime';
 import { createLocalizer } from '@/i18n/createLocalizer';
@@ -48,9 +48,7 @@ export function LocalTimesResult({ coordinates, timezone, now }: Props): ReactNo
 
   return (
     <TimezoneProvider timezone={timezone}>
-      <AppText variant="caption" color="secondaryText" isCentered>
-        {t('travel.calculated')}
-      </AppText>
+      <Caption text={t('travel.calculated')} />
       {sections.map((section) => (
         <LocalTimeList key={section.title} {...section} next={next} timezone={timezone} />
       ))}

@@ -142,3 +142,12 @@ test('without a position the member can use the GPS', async () => {
 
   expect(screen.getByLabelText('Maghrib, 17:27, Iftar')).toBeVisible();
 });
+
+test('the screen offers the reminder pause', async () => {
+  await openLocalTimes(SARAJEVO, '2027-02-12T16:00:00+01:00');
+
+  await pressControl('button', /^Pause reminders/);
+  await pressControl('button', /^For a week/);
+
+  expect(screen.getByText('Reminders paused')).toBeVisible();
+});

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ChoiceItem } from '@/components/ChoiceItem';
-import type { IconName } from '@/components/Icon';
 import { LinkItem } from '@/components/LinkItem';
 import { ListGroup } from '@/components/ListGroup';
 import { PinnedNotice } from '@/components/PinnedNotice';
@@ -19,15 +18,6 @@ import { PRAYER_KEYS, type PrayerKey } from '@/lib/prayer/prayerKeys';
 import { SUHUR_LEAD_MINUTES } from '@/lib/reminders/reminderSettings';
 
 import { TestReminderItem } from './TestReminderItem';
-
-const PRAYER_ICONS: Record<PrayerKey, IconName> = {
-  fajr: 'cloudy-night-outline',
-  sunrise: 'partly-sunny-outline',
-  dhuhr: 'sunny-outline',
-  asr: 'partly-sunny-outline',
-  maghrib: 'cloudy-night-outline',
-  isha: 'moon-outline',
-};
 
 export function ReminderSettingsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -73,7 +63,5 @@ export function ReminderSettingsScreen(): ReactNode {
 function PrayerSwitch({ prayer }: { prayer: PrayerKey }): ReactNode {
   const { t } = useLocalizer();
   const reminderSwitch = useReminderSwitch(prayer);
-  return (
-    <SwitchItem icon={PRAYER_ICONS[prayer]} label={t(`prayers.${prayer}`)} {...reminderSwitch} />
-  );
+  return <SwitchItem label={t(`prayers.${prayer}`)} {...reminderSwitch} />;
 }

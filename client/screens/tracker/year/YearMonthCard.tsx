@@ -108,5 +108,12 @@ function DayCell({ day, isToday, isSelected, onSelect }: DayCellProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+  // On a narrow screen the card extends into the gutter, so that each day is a full target.
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 312,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.sm,
+  },
 });
