@@ -40,6 +40,15 @@ test('identical rows for one date count once', async () => {
   expect(await importLines(lines)).toEqual({ '2027-01-07': TIMETABLE_DAY });
 });
 
+test('rows for one date do not conflict in a column that only one of them has', async () => {
+  const { days } = await importContents({
+    'a.csv': `${HEADER},Iqama\n${THURSDAY_ROW},19:30`,
+    'b.csv': `${HEADER}\n${THURSDAY_ROW}`,
+  });
+
+  expect(days['2027-01-07'].iqama).toEqual({ isha: '19:30' });
+});
+
 describe('a rejection', () => {
   test('names the file, sheet, line, date, column and value', async () => {
     const rows = splitCells([HEADER, '', THURSDAY_ROW.replace('16:20', '15:20')]);

@@ -51,6 +51,18 @@ test('"Thuhr Iqama" belongs to the prayer that is found under "Thuhr"', async ()
   expect((await importFriday([header, `${FRIDAY_ROW},12:30`])).iqama).toEqual({ dhuhr: '12:30' });
 });
 
+test('a bare "Iqama" after Sunrise is not taken for the prayer on its right', async () => {
+  const lines = [HEADER.replace('Dhuhr', 'Iqama,Dhuhr'), FRIDAY_ROW.replace('12:20', '+10,12:20')];
+
+  expect(await importFriday(lines)).not.toHaveProperty('iqama');
+});
+
+test('a word that several prayers share does not identify the prayer of an iqama', async () => {
+  const header = 'Date,Fajr Time,Sunrise,Dhuhr Time,Asr,Maghrib,Isha,Iqama Time';
+
+  expect(await importFriday([header, `${FRIDAY_ROW},+10`])).not.toHaveProperty('iqama');
+});
+
 describe('a vaktija with Zora', () => {
   const header = 'Datum;Zora;Sabah;Izlazak sunca;Podne;Ikindija;Akšam;Jacija;Džuma';
   const row = '8. 1. 2027.;06:20;07:32;08:10;12:20;14:20;16:20;18:00;12:45';

@@ -61,10 +61,14 @@ test('--column takes precedence over a header', async () => {
   expect((await importDay(lines, { column: { fajr: 1 } })).fajr).toBe('06:10');
 });
 
-test('a dawn column is not taken for a missing Isha', async () => {
-  const lines = ['Date,Sehri,Fajr,Dhuhr,Asr,Maghrib', '2027-01-07,6:10,6:20,12:20,2:20,4:20'];
-
-  await expect(importDay(lines)).rejects.toThrow('table.csv line 2: No column for isha');
+test.each([
+  ['a dawn column', 'Date,Sehri,Fajr,Dhuhr,Asr,Maghrib', '6:10,6:20,12:20,2:20,4:20'],
+  ['a dawn column after Maghrib', 'Date,Maghrib,Sehri,Fajr,Dhuhr,Asr', '4:20,6:10,6:20,12:20,2:20'],
+  ['a late Maghrib', '', '6:20,8:10,12:20,14:20,16:40'],
+])('%s is not taken for a missing Isha', async (_, header, times) => {
+  await expect(importDay([header, `2027-01-07,${times}`])).rejects.toThrow(
+    'table.csv line 2: No column for isha',
+  );
 });
 
 test('a column that names another time is not taken for a missing Dhuhr', async () => {

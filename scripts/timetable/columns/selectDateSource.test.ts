@@ -69,6 +69,12 @@ test.each([
   );
 });
 
+test('day numbers may restart before the end of a month', async () => {
+  const dates = await importDates('Day', ['8', '1'], { fileName: '02.csv' });
+
+  expect(dates).toEqual(['2027-02-08', '2027-02-01']);
+});
+
 test('day numbers without a month are rejected', async () => {
   await expect(importDates('Day', ['8'])).rejects.toThrow('column A "Day" have no month');
 });
