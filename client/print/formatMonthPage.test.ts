@@ -161,8 +161,8 @@ test('each source other than the timetable has its own mark and note', () => {
   const dayTexts = listRows(page).map((row) => listTexts(row, 'td')[1]);
   expect(dayTexts.slice(0, 5)).toEqual(['1', '2 *', '3 **', '4 ***', '5 ***']);
   expect(listTexts(listElements(page, 'footer'), 'p')).toEqual([
-    "* Times from the mosque's timetable for 2026.",
-    "** Times from the mosque's timetable for 2025.",
+    "* Times repeated from the mosque's 2026 timetable.",
+    "** Times repeated from the mosque's 2025 timetable.",
     "*** Calculated, since the mosque's timetable does not cover the day.",
   ]);
 });

@@ -12,7 +12,10 @@ function renderEntry(term: string, description: string): Markup {
 }
 
 function formatRowDate({ localizer }: MonthPage, row: PageRow): string {
-  return localizer.t('month.dayAndMonth', { day: row.gregorianDay, month: row.gregorianMonthName });
+  return localizer.t('calendar.dayAndMonth', {
+    day: row.gregorianDay,
+    month: row.gregorianMonthName,
+  });
 }
 
 function renderJumaList(page: MonthPage): Markup {

@@ -15,9 +15,9 @@ export interface CalendarDay {
 
 /** Laylat al-Qadr is named on both dates that its night spans, each time with its start. */
 function formatHoliday({ t }: Localizer, hijriDate: HijriDate): string | null {
-  if (isLaylatAlQadrEve(hijriDate)) return t('month.laylatAlQadr.eve');
+  if (isLaylatAlQadrEve(hijriDate)) return t('today.laylatAlQadr.eve.otherDate');
   const holiday = findHoliday(hijriDate);
-  if (holiday === 'laylatAlQadr') return t('month.laylatAlQadr.day');
+  if (holiday === 'laylatAlQadr') return t('today.laylatAlQadr.date.otherDate');
   return holiday && t(`holidays.${holiday}.name`);
 }
 

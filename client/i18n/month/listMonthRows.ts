@@ -14,7 +14,7 @@ import { describeCalendarDay } from './describeCalendarDay';
 import type { Footnote, MonthRow } from './MonthRow';
 
 function formatSource({ t }: Localizer, config: PrayerConfig, day: DayTimes): string | null {
-  if (day.source === 'repeated') return t('month.notes.repeated', { year: day.repeatedYear });
+  if (day.source === 'repeated') return t('today.repeatedTimes', { year: day.repeatedYear });
   return isOutsideTimetable(config, day) ? t('month.notes.calculated') : null;
 }
 

@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
+import { useTapGuard } from '@/components/tapGuard';
 import { useLocalizer } from '@/i18n/localizerContext';
 import type { IsoDate } from '@/lib/time/isoDate';
 import { SPACING } from '@/theme/metrics';
@@ -26,6 +27,7 @@ export function DatePickerSheet({ selectedDate, today, onSelect, onClose }: Prop
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const [monthListHeight, setMonthListHeight] = useState(0);
   const datesHeightRef = useRef(0);
+  useTapGuard(isChoosingMonth);
 
   function toggleMonthList(): void {
     // The list takes the height of the dates that it replaces, so the sheet does not move.

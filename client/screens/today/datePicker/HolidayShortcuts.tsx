@@ -21,7 +21,7 @@ export function HolidayShortcuts({ range, onSelect }: Props): ReactNode {
     const dateText = formatDate(date, 'longDate');
     if (holiday !== 'laylatAlQadr') return dateText;
     const eveText = formatDate(addDays(date, -1), 'shortDate');
-    return `${dateText}\n${t('month.laylatAlQadr.start', { date: eveText })}`;
+    return `${dateText}\n${t('month.laylatAlQadrStart', { date: eveText })}`;
   }
 
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CalendarGrid, calendarStyles } from '@/components/CalendarGrid';
 import { TapTarget } from '@/components/TapTarget';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useLocalizer } from '@/i18n/localizerContext';
@@ -10,9 +11,6 @@ import type { HijriCalendar } from '@/lib/hijri/hijriCalendar';
 import { type DateRange, getWeekdayIndex, type IsoDate, listDates } from '@/lib/time/isoDate';
 import { RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-
-// A seventh, rounded down so that a week never wraps early.
-const COLUMN_PERCENT = 14.28;
 
 interface Props {
   month: DateRange;
@@ -26,22 +24,9 @@ export function MonthGrid({ month, selectedDate, today, onSelect }: Props): Reac
   const calendar = useHijriCalendar();
   return (
     <View role="radiogroup" aria-label={t('today.chooseDate')}>
-      <View aria-hidden style={styles.weekdays}>
-        {t('calendar.shortWeekdays', { returnObjects: true }).map((weekday) => (
-          <AppText
-            key={weekday}
-            variant="cellCaption"
-            color="secondaryText"
-            isCentered
-            style={styles.column}
-          >
-            {weekday}
-          </AppText>
-        ))}
-      </View>
-      <View style={styles.dates}>
-        <View style={{ width: `${getWeekdayIndex(month.first) * COLUMN_PERCENT}%` }} />
-        {listDates(month).map((date) => (
+      <CalendarGrid
+        firstWeekdayIndex={getWeekdayIndex(month.first)}
+        cells={listDates(month).map((date) => (
           <DateCell
             key={date}
             calendar={calendar}
@@ -51,7 +36,7 @@ export function MonthGrid({ month, selectedDate, today, onSelect }: Props): Reac
             onSelect={onSelect}
           />
         ))}
-      </View>
+      />
     </View>
   );
 }
@@ -77,8 +62,7 @@ function DateCell({ calendar, date, isSelected, isToday, onSelect }: DateCellPro
       aria-checked={isSelected}
       onPress={() => onSelect(date)}
       style={[
-        styles.column,
-        styles.cell,
+        calendarStyles.cell,
         holidayText !== null && { backgroundColor: palette.goldTint },
         isToday && { borderColor: palette.highlight },
         isSelected && { backgroundColor: palette.highlight },
@@ -98,17 +82,6 @@ function DateCell({ calendar, date, isSelected, isToday, onSelect }: DateCellPro
 }
 
 const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row' },
-  dates: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
-  column: { width: `${COLUMN_PERCENT}%` },
-  cell: {
-    minWidth: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.tile,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
-  },
   holidayMark: {
     position: 'absolute',
     top: 3,

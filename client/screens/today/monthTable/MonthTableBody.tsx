@@ -1,5 +1,11 @@
 import { type ComponentRef, Fragment, type ReactNode, useDeferredValue, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useLocalizer } from '@/i18n/localizerContext';
@@ -54,13 +60,11 @@ export function MonthTableBody({
       {rows.slice(0, renderedRowCount).map((row, index) => (
         <Fragment key={row.day.date}>
           {needsMonthHeading(row.day.date, index) && (
-            <AppText
-              role="heading"
-              variant="cellStrong"
-              style={[styles.monthHeading, { backgroundColor: palette.mutedSurface }]}
-            >
-              {capitalizeFirstLetter(formatDate(row.day.date, 'monthAndYear'))}
-            </AppText>
+            <View style={[styles.monthHeading, { backgroundColor: palette.mutedSurface }]}>
+              <AppText role="heading" variant="cellStrong">
+                {capitalizeFirstLetter(formatDate(row.day.date, 'monthAndYear'))}
+              </AppText>
+            </View>
           )}
           <MonthTableRow
             row={row}

@@ -54,5 +54,5 @@ test('a repeated day has a mark whose note names the year', async () => {
   await openMonthTable({ config: createTestConfig({}, { '2026-01-01': TIMETABLE_DAY }) });
 
   expect(within(getRow('1 January 2027')).getByText('23 *')).toBeVisible();
-  expect(screen.getByText("* Times from the mosque's timetable for 2026.")).toBeVisible();
+  expect(screen.getByText("* Times repeated from the mosque's 2026 timetable.")).toBeVisible();
 });
