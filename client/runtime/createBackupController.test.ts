@@ -168,3 +168,21 @@ test('deletePrayerLog removes the entries, the pruned entries and the damaged co
 
   expect([...services.storage.texts.values()].join()).not.toContain('"done"');
 });
+
+test("deletePrayerLog keeps another store's damaged copy", async () => {
+  const { backupController, services } = await launchWithVersion1();
+  services.storage.texts.set('munara.preferences.backup1', 'damaged');
+
+  await backupController.deletePrayerLog();
+
+  expect(services.storage.texts.get('munara.preferences.backup1')).toBe('damaged');
+});
+
+test('a backup has no pruned entry', async () => {
+  const services = createFakeServices();
+  services.storage.setData('munara.prayerLogs', createCompleteLogs('2025-06-01', '2025-06-01'));
+
+  await (await launchRuntime(services)).backupController.saveBackup();
+
+  expect(JSON.parse(services.filePicker.file.text).prayerLogs.data.prunedLogs).toEqual({});
+});

@@ -104,7 +104,41 @@ test('a launch with unreadable settings cancels no reminder', async () => {
   expect(scheduler.listPending()).toHaveLength(7);
 });
 
+test('a reminder whose fireAt passes during the sync is not a failure', async () => {
+  const { scheduler, reminderSchedule, services } = await launchWithReminders(['asr']);
+  jest.spyOn(scheduler, 'schedule').mockImplementationOnce(async ({ fireAt }) => {
+    services.clock.setNow(fireAt.getTime());
+    throw new RangeError('fireAt must be after now');
+  });
+
+  await reminderSchedule.syncReminders();
+
+  expect(reminderSchedule.status.getState().hasFailure).toBe(false);
+});
+
+test('a sync without the permission leaves no reminder pending', async () => {
+  const { scheduler, reminderSchedule } = await launchWithReminders(['asr']);
+  scheduler.permission = 'denied';
+
+  await reminderSchedule.syncReminders();
+
+  expect(scheduler.listPending()).toEqual([]);
+});
+
 describe('the test reminder', () => {
+  test('no longer counts toward the cap once it has fired', async () => {
+    const { scheduler, reminderSchedule, services } = await launchWithReminders(
+      REMINDER_SUBJECTS,
+      '2027-01-07T10:00:00Z',
+    );
+    await reminderSchedule.sendTestReminder();
+
+    services.clock.setNow('2027-01-07T10:00:05Z');
+    await reminderSchedule.syncReminders();
+
+    expect(scheduler.listPending()).toHaveLength(60);
+  });
+
   test('fires five seconds ahead', async () => {
     const { scheduler, reminderSchedule } = await launchWithReminders([], '2027-01-07T10:00:00Z');
 

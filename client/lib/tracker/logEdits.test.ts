@@ -81,3 +81,11 @@ test('a range writes no entry after today', () => {
 
   expect(Object.keys(data.logs)).toEqual(['2027-01-01', '2027-01-02']);
 });
+
+test('a range that includes today does not extend the ongoing excuse', () => {
+  const range = { first: '2027-01-01', last: '2027-01-20' };
+
+  const data = setDaysExcused(EXCUSED_SINCE_1_JANUARY, range, true, createTime('2027-01-20'));
+
+  expect(listExcusedDates(data)).toHaveLength(60);
+});

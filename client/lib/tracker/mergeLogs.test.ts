@@ -45,3 +45,9 @@ test("a date of the phone's excuse stays excused although the backup has an entr
 
   expect(getPrayerLog(data, '2027-01-02').isExcused).toBe(true);
 });
+
+test("a backup's earlier excuse does not replace the phone's", () => {
+  const data = mergeBackupData(createTrackerData({}, '2027-02-01'), DATA_WITH_EXCUSE, SAVE_TIME);
+
+  expect(data.excusedSince).toBe('2027-02-01');
+});

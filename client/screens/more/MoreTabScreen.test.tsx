@@ -87,3 +87,11 @@ test.each([
     expect(screen.getByRole('button', { name: `Juma sitting, ${expectedTime}` })).toBeVisible();
   },
 );
+
+test('with only Juma enabled the plan ends on the twelfth Friday', async () => {
+  await renderMoreTab();
+
+  await pressControl('switch', 'Juma reminder');
+
+  expect(screen.getByText(/Scheduled until Friday, 26 March/)).toBeVisible();
+});

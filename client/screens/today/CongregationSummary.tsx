@@ -36,6 +36,7 @@ export function CongregationSummary({ period: { previous, next }, jumaTimes }: P
     return next.congregation?.kind === 'iqama' ? formatCongregation(next.congregation) : null;
   }
 
+  // Beside the countdown to Juma, Asr's iqama would be read as Juma's.
   const iqamaText = isJumaNext ? null : formatNextIqama();
   return (
     <View style={styles.summary}>

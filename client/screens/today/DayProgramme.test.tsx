@@ -58,3 +58,13 @@ test("another day in view shows that day's events", async () => {
 
   expect(listEventLabels()).toEqual(['19:00 · Dinner']);
 });
+
+test("in the evening another day in view does not show its next morning's event", async () => {
+  const services = createFakeServices('2027-03-07T21:00+01:00');
+  services.eventsSource.events = [createEvent('Eid prayer', '2027-03-09T07:30')];
+  await renderApp({ services });
+
+  await pressControl('button', 'Next day');
+
+  expect(listEventLabels()).toEqual([]);
+});

@@ -126,3 +126,12 @@ test.each([
     backgroundColor: PALETTES.light[colorToken],
   });
 });
+
+test("while the card counts down to Juma, only Asr's row gives Asr's iqama", async () => {
+  await renderApp({
+    config: createTestConfig({ iqamaRules: { asr: '14:30' } }),
+    now: '2027-01-15T11:17Z',
+  });
+
+  expect(screen.getAllByText('Iqama 14:30')).toHaveLength(1);
+});

@@ -66,3 +66,21 @@ test('after a return to the current day the view follows midnight again', async 
 
   expect(screen.getByText('Friday, 8 January 2027')).toBeVisible();
 });
+
+test("another day's row of the next prayer shows that day's own time", async () => {
+  await renderApp({ now: '2027-01-07T13:00+01:00' });
+
+  await pressControl('button', 'Next day');
+
+  expect(screen.getByLabelText('Asr, 13:54')).toBeVisible();
+});
+
+test('two short periods in the background do not add up to the timeout', async () => {
+  const services = await renderApp({ now: '2027-01-07T10:00+01:00' });
+  await pressControl('button', 'Next day');
+
+  await runInBackground(services, () => services.clock.setNow('2027-01-07T10:10+01:00'));
+  await runInBackground(services, () => services.clock.setNow('2027-01-07T10:20+01:00'));
+
+  expect(screen.getByText('Friday, 8 January 2027')).toBeVisible();
+});
