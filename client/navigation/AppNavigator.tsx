@@ -4,9 +4,10 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { SheetCloseSignalContext } from '@/components/BottomSheet';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useLayoutDirection } from '@/i18n/localizerContext';
@@ -43,9 +44,6 @@ export function AppNavigator(): ReactNode {
     return isLoaded && !data.isLanguageConfirmed;
   });
 
-  // The sheet renders after Today's first frame.
-  const isSheetRendered = useDeferredValue(true, false);
-
   useEffect(() => {
     if (reminderResponse?.action === 'prayed') {
       navigationRef.navigate('tracker', { screen: 'Tracker', pop: true });
@@ -79,7 +77,11 @@ export function AppNavigator(): ReactNode {
           <Tabs.Screen name="events" component={EventsTab} />
           <Tabs.Screen name="more" component={MoreTab} />
         </Tabs.Navigator>
-        {isLanguageSheetOpen && isSheetRendered && <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />}
+        {isLanguageSheetOpen && (
+          <AfterFirstFrame>
+            <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />
+          </AfterFirstFrame>
+        )}
       </SheetCloseSignalContext>
     </NavigationContainer>
   );

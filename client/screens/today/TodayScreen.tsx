@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { IconButton } from '@/components/IconButton';
 import { PinnedNotice } from '@/components/PinnedNotice';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -69,7 +70,9 @@ export function TodayScreen({ route }: Props): ReactNode {
     >
       <ScrollView>
         <SwipeArea axis="x" onSwipe={handleSwipe} style={styles.content}>
-          <AwayLine />
+          <AfterFirstFrame>
+            <AwayLine />
+          </AfterFirstFrame>
           {date === period.today ? (
             <NextPrayerCard period={period} jumaTimes={listJumaTimes(dayTimes)} />
           ) : (
@@ -90,10 +93,14 @@ export function TodayScreen({ route }: Props): ReactNode {
           <ReminderStatusLine today={period.today} />
           <TimeSourceCaption dayTimes={dayTimes} />
           <PrayerTimeList dayTimes={dayTimes} period={period} />
-          <OtherEventList date={date} />
+          <AfterFirstFrame>
+            <OtherEventList date={date} />
+          </AfterFirstFrame>
         </SwipeArea>
       </ScrollView>
-      <NextEventBar date={date} />
+      <AfterFirstFrame>
+        <NextEventBar date={date} />
+      </AfterFirstFrame>
       <PinnedNotice notice={reminderNotice} />
       {isPickerOpen && (
         <DatePickerSheet

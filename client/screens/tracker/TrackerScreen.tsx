@@ -1,5 +1,6 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Caption } from '@/components/Caption';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -16,15 +17,15 @@ export function TrackerScreen(): ReactNode {
   const period = usePrayerPeriod();
   const mosqueTimeCaption = useMosqueTimeCaption();
   const { today } = period;
-  // The summary starts off screen, so it renders after the ring and the rows.
-  const isSummaryMounted = useDeferredValue(true, false);
   return (
     <ScreenFrame title={t('tracker.title')} subtitle={formatDate(today, 'shortDate')}>
       <ScrollContent>
         <Caption text={mosqueTimeCaption} />
         <OvernightPrayers period={period} />
         <DayEditor date={today} period={period} />
-        {isSummaryMounted && <TrackerSummary period={period} />}
+        <AfterFirstFrame>
+          <TrackerSummary period={period} />
+        </AfterFirstFrame>
       </ScrollContent>
     </ScreenFrame>
   );
