@@ -18,7 +18,9 @@ async function buildIconFont(addedNames: string[]): Promise<void> {
   if (unknownName) throw new InputError(`Ionicons has no icon named "${unknownName}"`);
 
   const names = [...Object.keys(currentGlyphs), ...addedNames];
-  const glyphs = Object.fromEntries(Object.entries(allGlyphs).filter(([name]) => names.includes(name)));
+  const glyphs = Object.fromEntries(
+    Object.entries(allGlyphs).filter(([name]) => names.includes(name)),
+  );
   const sourceFont = await readFile(require.resolve(SOURCE_FONT));
   const font = await subsetFont(sourceFont, String.fromCodePoint(...Object.values(glyphs)));
 

@@ -26,7 +26,11 @@ export function Icon({ name, color = 'green', size = 22 }: Props): ReactNode {
   const palette = usePalette();
   const mirroredName = useLayoutDirection() === 'rtl' ? RIGHT_TO_LEFT_NAMES[name] : undefined;
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color: palette[color], fontSize: size }]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, { color: palette[color], fontSize: size }]}
+    >
       {String.fromCodePoint(iconGlyphs[mirroredName ?? name])}
     </Text>
   );

@@ -25,6 +25,7 @@ export function SwitchItem({ isOn, onChange, ...content }: Props): ReactNode {
         <ListItem {...content} />
       </Pressable>
       <Switch
+        accessible
         aria-label={content.label}
         value={isOn}
         onValueChange={onChange}

@@ -1,4 +1,8 @@
-export const FONT_FAMILY = { regular: 'Cairo_400Regular', bold: 'Cairo_700Bold', icons: 'icons' } as const;
+export const FONT_FAMILY = {
+  regular: 'Cairo_400Regular',
+  bold: 'Cairo_700Bold',
+  icons: 'icons',
+} as const;
 
 interface TextVariantDefinition {
   style: { fontFamily: string; fontSize: number; lineHeight: number };
