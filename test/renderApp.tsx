@@ -46,7 +46,7 @@ export async function restartApp(services: FakeServices) {
 const isTab = (element) => element.props.accessibilityState?.selected !== undefined;
 
 /** On iOS a tab has the role "button", so tabs are told from buttons by their selected state. */
-export function getControl(role: string, name: string | RegExp) {
+function getControl(role: string, name: string | RegExp) {
   const elements = screen
     .getAllByRole(role === 'tab' && Platform.OS === 'ios' ? 'button' : role, { name })
     .filter((element) => isTab(element) === (role === 'tab'));

@@ -1,6 +1,7 @@
 import { createFakeServices } from './fakes/createFakeServices';
-// Members' phones hold this format. Never edit the fixture; add a migration instead.
+// Members' phones hold these formats. Never edit a fixture; add a migration instead.
 import version1 from './fixtures/storage/version1.json';
+import version2 from './fixtures/storage/version2.json';
 import { launchRuntime } from './launchRuntime';
 
 async function launchWithStorage(values) {
@@ -37,4 +38,10 @@ test('reminder settings of format version 1 have the Suhur reminder disabled', a
   const { stores } = await launchWithStorage(version1);
 
   expect(stores.reminderSettings.getState().data.suhurEnabled).toBe(false);
+});
+
+test.each(Object.keys(version2))('%s loads every field of release 1.1', async (key) => {
+  const { stores } = await launchWithStorage(version2);
+
+  expect(stores[key.replace('munara.', '')].getState().data).toMatchObject(version2[key].data);
 });

@@ -1,4 +1,4 @@
-/** A fault in a file or an argument. Commands print the message without a stack trace. */
+/** An error in a file or an argument. Commands print the message without a stack trace. */
 export class InputError extends Error {
   override name = 'InputError';
 }

@@ -83,8 +83,8 @@ export function createReminderScheduleController(
     else await Promise.all(obsoleteIds.map((id) => scheduler.cancelNotification(id)));
   }
 
-  // Cancelling comes first and spares the plan, so a process that is terminated at any point
-  // has lost no planned reminder and has not exceeded the cap.
+  // Only obsolete notifications are cancelled, and before scheduling, so a process that is
+  // terminated at any point has lost no planned reminder and has not exceeded the cap.
   async function runSync(): Promise<ScheduleStatus> {
     const isGranted = await applyTimeout(permissionController.refreshPermission(), CALL_TIMEOUT_MS);
     const hasLabels = !isGranted || (await attemptCall(permissionController.registerLabels()));

@@ -59,8 +59,8 @@ export function createPrayerLogStore(
       editData((data, time) => setDaysExcused(data, range, isExcused, time)),
     mergeBackup(backupData, savedAt) {
       const saveTime = createEditTime(savedAt, config.timezone);
-      return editData((data, { today }) =>
-        pruneLogs(mergeBackupData(data, backupData, saveTime), today),
+      return editData((data, time) =>
+        pruneLogs(mergeBackupData(data, time, backupData, saveTime), time.today),
       );
     },
     pruneOldEntries: () => editData((data, { today }) => pruneLogs(data, today)),

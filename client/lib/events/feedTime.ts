@@ -7,7 +7,7 @@ import { type FeedProperty, InvalidRecordError } from './feedRecords';
 export interface FeedTime {
   wallTimeMs: number;
   timezone: string;
-  /** True for a date without a time, which stands for midnight in timezone. */
+  /** True for a date without a time, which means midnight in timezone. */
   isDate: boolean;
 }
 

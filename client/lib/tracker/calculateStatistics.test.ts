@@ -84,3 +84,22 @@ test.each([
     expectedDays,
   );
 });
+
+test.each([
+  ['an excused day', true, 'fajr', 5],
+  ['an excused day', true, 'isha', 0],
+  ['an ordinary day', false, 'fajr', 0],
+])(
+  'after %s (isExcused %s), a day that lacks %s leaves a streak of %i',
+  (_, isExcused, prayer, expectedDays) => {
+    const incompleteLog = createPrayerLog();
+    incompleteLog.done[prayer] = false;
+    const logs = {
+      ...SIX_COMPLETE_DAYS,
+      '2027-01-05': createPrayerLog(5, isExcused),
+      '2027-01-06': incompleteLog,
+    };
+
+    expect(calculateStatisticsAt(logs).currentStreakDays).toBe(expectedDays);
+  },
+);

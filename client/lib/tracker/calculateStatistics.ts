@@ -1,7 +1,7 @@
 import { createRecord } from '@/lib/collections';
 import { OBLIGATORY_PRAYERS, type ObligatoryPrayer } from '@/lib/prayer/prayerKeys';
 import type { PrayerPeriod } from '@/lib/prayer/prayerPeriod';
-import { isInRange, type IsoDate, listDates } from '@/lib/time/isoDate';
+import { addDays, isInRange, type IsoDate, listDates } from '@/lib/time/isoDate';
 
 import { listOvernightPrayers } from './listOvernightPrayers';
 import {
@@ -22,7 +22,7 @@ export interface TrackerStatistics {
   rates: Record<ObligatoryPrayer, number | null>;
 }
 
-/** A prayer is exempt while it can still be prayed, and on an excused day. */
+/** A prayer is exempt while it can still be prayed, and during an excuse. */
 type Outcome = 'done' | 'exempt' | 'missed';
 
 function calculateRate(outcomes: Outcome[]): number | null {
@@ -40,11 +40,21 @@ export function calculateStatistics(
   const dates = listDates({ first: findFirstLoggedDate(data, today) ?? today, last: today });
   const overnightPrayers = listOvernightPrayers(period);
 
+  // An excuse can end at any hour, so that day's prayers are due only from the first logged one.
+  function isBeforeExcuseEnd(date: IsoDate, prayer: ObligatoryPrayer): boolean {
+    const { done } = getPrayerLog(data, date);
+    const firstDoneIndex = OBLIGATORY_PRAYERS.findIndex((dayPrayer) => done[dayPrayer]);
+    return (
+      OBLIGATORY_PRAYERS.indexOf(prayer) < firstDoneIndex &&
+      getPrayerLog(data, addDays(date, -1)).isExcused
+    );
+  }
+
   function getOutcome(date: IsoDate, prayer: ObligatoryPrayer): Outcome {
     const { done, isExcused } = getPrayerLog(data, date);
     if (done[prayer]) return 'done';
     const isOpen = date === today || (date === previous.date && overnightPrayers.includes(prayer));
-    return isOpen || isExcused ? 'exempt' : 'missed';
+    return isOpen || isExcused || isBeforeExcuseEnd(date, prayer) ? 'exempt' : 'missed';
   }
 
   let currentStreakDays = 0;

@@ -1,6 +1,6 @@
 import { createRecord } from '@/lib/collections';
 import { OBLIGATORY_PRAYERS } from '@/lib/prayer/prayerKeys';
-import { addDays } from '@/lib/time/isoDate';
+import { addDays, type IsoDate } from '@/lib/time/isoDate';
 
 import { type EditTime, endExcuse } from './logEdits';
 import type { PrayerLog, PrayerLogs, TrackerData } from './TrackerData';
@@ -29,30 +29,35 @@ export function expandExcuse(data: TrackerData, { today, updatedAt }: EditTime):
   return endExcuse(data, addDays(today, 1), updatedAt).logs;
 }
 
-function selectDates(logs: PrayerLogs, otherLogs: PrayerLogs): PrayerLogs {
-  return Object.fromEntries(Object.entries(logs).filter(([date]) => date in otherLogs));
+/** An excuse has ended if otherData lacks it and has an entry that was written since its start. */
+function findOngoingExcuse(
+  { excusedSince, logs }: TrackerData,
+  otherData: TrackerData,
+): IsoDate | null {
+  if (excusedSince === null || excusedSince === otherData.excusedSince) return excusedSince;
+  const startedAt = logs[excusedSince]?.updatedAt ?? '';
+  const hasEnded = Object.entries(otherData.logs).some(
+    ([date, { updatedAt }]) => date >= excusedSince && updatedAt >= startedAt,
+  );
+  return hasEnded ? null : excusedSince;
 }
 
-/** An excuse has an entry on its first date, so a phone on which it has ended has such an entry. */
-function canContinueExcuse(data: TrackerData, excusedSince: string | null): boolean {
-  if (excusedSince === null) return false;
-  if (data.excusedSince !== null) return data.excusedSince === excusedSince;
-  return Object.keys(data.logs).every((date) => date < excusedSince);
-}
-
-/** Merges the data of a backup, which was saved at saveTime, into the phone's data. */
+/** Merges backupData, which was saved at saveTime, into the phone's data at restoreTime. */
 export function mergeBackupData(
   data: TrackerData,
+  restoreTime: EditTime,
   backupData: TrackerData,
   saveTime: EditTime,
 ): TrackerData {
-  const continuesExcuse = canContinueExcuse(data, backupData.excusedSince);
-  const backupLogs = continuesExcuse ? backupData.logs : expandExcuse(backupData, saveTime);
-  // An entry overrides the phone's excuse, so the excuse is merged into the backup's entries.
-  const phoneLogs = { ...data.logs, ...selectDates(expandExcuse(data, saveTime), backupLogs) };
+  const excusedSince = findOngoingExcuse(data, backupData) ?? findOngoingExcuse(backupData, data);
+  const logs = mergeLogs(expandExcuse(data, restoreTime), expandExcuse(backupData, saveTime));
+
+  // The dates of the excuse that continues need no entries, unless one side already has them.
+  const isEntryNeeded = (date: IsoDate): boolean =>
+    excusedSince === null || date < excusedSince || date in data.logs || date in backupData.logs;
   return {
     ...data,
-    excusedSince: continuesExcuse ? backupData.excusedSince : data.excusedSince,
-    logs: mergeLogs(phoneLogs, backupLogs),
+    excusedSince,
+    logs: Object.fromEntries(Object.entries(logs).filter(([date]) => isEntryNeeded(date))),
   };
 }

@@ -4,7 +4,7 @@ import { createTestConfig } from '@test/createTestConfig';
 import { pressControl, renderApp, restartApp } from '@test/renderApp';
 import { renderMoreTab } from '@test/renderMoreTab';
 
-test('the 12-hour clock survives a restart', async () => {
+test('the 12-hour clock persists across a restart', async () => {
   const services = await renderMoreTab();
 
   await pressControl('switch', '24-hour clock');

@@ -16,7 +16,7 @@ export function ReminderScheduleItem(): ReactNode {
   const now = useCurrentTime(MINUTE_MS);
   const scheduled = useStore(reminderSchedule.status, (status) => status.scheduled);
   const next = scheduled.find(({ fireAt }) => fireAt > now);
-  // The daily reminders end first, so a later Juma or Suhur must not stand for them.
+  // The daily reminders end first, so their last date is shown rather than Juma's or Suhur's.
   const last = scheduled.findLast(({ subject }) => isDailySubject(subject)) ?? scheduled.at(-1);
 
   if (!next || !last) {

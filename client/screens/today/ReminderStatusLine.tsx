@@ -28,7 +28,7 @@ function usePauseNotice(): Notice | null {
   };
 }
 
-/** The offer stands from a week before Ramadan until the member answers it. */
+/** The offer is shown from a week before Ramadan until the member answers it. */
 function useSuhurOffer(today: IsoDate): Notice | null {
   const { stores } = useRuntime();
   const { t } = useLocalizer();
