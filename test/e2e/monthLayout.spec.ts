@@ -46,3 +46,15 @@ for (const height of [844, 1400]) {
     expect(await monthButton.boundingBox()).toEqual(initialBounds);
   });
 }
+
+for (const day of [7, 31]) {
+  test(`on ${day} January the month table opens with that day in view`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openPreview(page, 'en', { now: new Date(Date.UTC(2027, 0, day, 12)).toISOString() });
+
+    await page.getByRole('button', { name: 'Monthly timetable' }).click();
+
+    const row = page.getByRole('button', { name: new RegExp(`, ${day} January 2027, .*Fajr`) });
+    await expect(row).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -1,5 +1,5 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { useTapGuard } from '@/components/tapGuard';
@@ -25,15 +25,9 @@ export function DatePickerSheet({ selectedDate, today, onSelect, onClose }: Prop
   const windowHeight = useWindowDimensions().height;
   const selection = useMonthSelection('gregorian', selectedDate, today);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
-  const [monthListHeight, setMonthListHeight] = useState(0);
-  const datesHeightRef = useRef(0);
+  // The holidays render while the sheet fades in, so they do not delay its first frame.
+  const hasRenderedOnce = useDeferredValue(true, false);
   useTapGuard(isChoosingMonth);
-
-  function toggleMonthList(): void {
-    // The list takes the height of the dates that it replaces, so the sheet does not move.
-    setMonthListHeight(Math.min(datesHeightRef.current, windowHeight));
-    setIsChoosingMonth(!isChoosingMonth);
-  }
 
   function selectDate(date: IsoDate): void {
     onSelect(date);
@@ -42,34 +36,31 @@ export function DatePickerSheet({ selectedDate, today, onSelect, onClose }: Prop
 
   return (
     <BottomSheet title={t('today.chooseDate')} onClose={onClose}>
-      <MonthStepper selection={selection} onPressTitle={toggleMonthList} />
-      {isChoosingMonth ? (
-        <View style={[styles.content, { minHeight: monthListHeight }]}>
+      {/* The sheet has its full height with any content, so its controls never move. */}
+      <View style={{ minHeight: windowHeight, gap: SPACING.md }}>
+        <MonthStepper
+          selection={selection}
+          onPressTitle={() => setIsChoosingMonth(!isChoosingMonth)}
+        />
+        {isChoosingMonth ? (
           <MonthAndYearChoice selection={selection} onDone={() => setIsChoosingMonth(false)} />
-        </View>
-      ) : (
-        <View
-          style={styles.content}
-          onLayout={({ nativeEvent }) => {
-            datesHeightRef.current = nativeEvent.layout.height;
-          }}
-        >
-          <MonthGrid
-            month={selection.month}
-            selectedDate={selectedDate}
-            today={today}
-            onSelect={selectDate}
-          />
-          <HolidayShortcuts
-            range={{ first: today, last: selection.browsableRange.last }}
-            onSelect={selectDate}
-          />
-        </View>
-      )}
+        ) : (
+          <>
+            <MonthGrid
+              month={selection.month}
+              selectedDate={selectedDate}
+              today={today}
+              onSelect={selectDate}
+            />
+            {hasRenderedOnce && (
+              <HolidayShortcuts
+                range={{ first: today, last: selection.browsableRange.last }}
+                onSelect={selectDate}
+              />
+            )}
+          </>
+        )}
+      </View>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.md },
-});

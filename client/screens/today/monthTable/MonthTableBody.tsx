@@ -19,6 +19,9 @@ import { usePalette } from '@/theme/usePalette';
 
 import { MonthTableRow } from './MonthTableRow';
 
+// The least that the header, the controls, the column headings and the tab bar occupy.
+const MIN_SURROUNDING_HEIGHT = 260;
+
 interface Props {
   system: CalendarSystem;
   rows: MonthRow[];
@@ -42,8 +45,9 @@ export function MonthTableBody({
   const { formatDate } = useLocalizer();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const todayIndex = rows.findIndex(({ day }) => day.date === today);
-  const maxVisibleRowCount = Math.floor(useWindowDimensions().height / MIN_TARGET_SIZE);
-  const renderedRowCount = useDeferredValue(rows.length, todayIndex + maxVisibleRowCount);
+  const maxBodyHeight = useWindowDimensions().height - MIN_SURROUNDING_HEIGHT;
+  const initialRowCount = Math.max(0, todayIndex) + Math.ceil(maxBodyHeight / MIN_TARGET_SIZE);
+  const renderedRowCount = useDeferredValue(rows.length, initialRowCount);
 
   /** A Hijri month spans two Gregorian months, so a day number can occur twice. */
   function needsMonthHeading(date: IsoDate, rowIndex: number): boolean {
@@ -75,7 +79,7 @@ export function MonthTableBody({
           />
         </Fragment>
       ))}
-      {children}
+      {renderedRowCount >= rows.length && children}
     </ScrollView>
   );
 }

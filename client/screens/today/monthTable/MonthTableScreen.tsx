@@ -9,7 +9,6 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { usePrayerPeriod } from '@/hooks/usePrayerPeriod';
 import { useRuntime } from '@/hooks/useRuntime';
-import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { getDefaultCalendarSystem } from '@/lib/hijri/calendarMonth';
 import type { IsoDate } from '@/lib/time/isoDate';
@@ -29,7 +28,7 @@ export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>
   const navigation = useNavigation();
   const { config } = useRuntime();
   const localizer = useLocalizer();
-  const { t, isolateText } = localizer;
+  const { t, isolateText, joinCaption } = localizer;
   const { today } = usePrayerPeriod();
   const calendar = useHijriCalendar();
   const [system, setSystem] = useState(() => getDefaultCalendarSystem(calendar, route.params.date));
@@ -50,7 +49,8 @@ export function MonthTableScreen({ route }: StaticScreenProps<{ date: IsoDate }>
   return (
     <ScreenFrame
       title={t('month.title')}
-      subtitle={isolateText(joinLabel([config.shortName, config.city]))}
+      // The city is first, so that a long name does not truncate it.
+      subtitle={joinCaption([config.city, config.shortName].map(isolateText))}
       headerAction={
         <IconButton
           icon="print-outline"
