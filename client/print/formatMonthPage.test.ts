@@ -183,3 +183,20 @@ test("a note names the member's Hijri adjustment", () => {
     "The Hijri dates differ from the mosque's calendar (adjusted by −1).",
   );
 });
+
+test('a month that is partly in Ramadan explains its bold times', () => {
+  expect(listTexts(parsePage({ monthId: MARCH }), 'p')).toContainEqual(
+    expect.stringMatching(/^In Ramadan, Suhur ends when Fajr begins/),
+  );
+});
+
+test.each([
+  ['holiday-mark', ['8 February', '5 March', '6 March']],
+  ['friday', ['12 February', '19 February', '26 February', '5 March']],
+])('the class %s is in the rows of %j', (className, expectedDates) => {
+  const rows = listRows(parsePage()).filter((row) =>
+    DomUtils.existsOne(({ attribs }) => attribs.class === className, [row]),
+  );
+
+  expect(rows.map((row) => listTexts(row, 'td')[1])).toEqual(expectedDates);
+});
