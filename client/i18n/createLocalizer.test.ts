@@ -1,5 +1,5 @@
 import { createLocalizer } from './createLocalizer';
-import { bs } from './messages/bs';
+import bs from './messages/bs.json';
 
 function createBerlinLocalizer(language, clock24 = true) {
   return createLocalizer({ language, clock24, timezone: 'Europe/Berlin' });

@@ -5,10 +5,10 @@ import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '@/lib/languages';
 
-import { ar } from './messages/ar';
-import { bs } from './messages/bs';
-import { de } from './messages/de';
-import { en } from './messages/en';
+import ar from './messages/ar.json';
+import bs from './messages/bs.json';
+import de from './messages/de.json';
+import en from './messages/en.json';
 import { localizeDigits } from './numberFormats';
 
 declare module 'i18next' {

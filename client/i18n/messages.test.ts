@@ -1,7 +1,7 @@
-import { ar } from './messages/ar';
-import { bs } from './messages/bs';
-import { de } from './messages/de';
-import { en } from './messages/en';
+import ar from './messages/ar.json';
+import bs from './messages/bs.json';
+import de from './messages/de.json';
+import en from './messages/en.json';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 
