@@ -6,7 +6,7 @@ import { planReminders } from '@/lib/reminders/planReminders';
 import { DAY_MS } from '@/lib/time/durations';
 import { addDays } from '@/lib/time/isoDate';
 import { getZonedDate } from '@/lib/time/timezone';
-import { formatNotification } from '@/runtime/formatNotification';
+import { formatNotifications } from '@/runtime/formatNotifications';
 import { updateFields } from '@/stores/createPersistedStore';
 
 import { createTestConfig } from './createTestConfig';
@@ -147,9 +147,11 @@ export class SimulatedPhone {
       pausedUntil: this.expectedPausedUntil,
       now: this.services.clock.getNow(),
     });
-    return limitReminders(plan).map((reminder) =>
-      formatNotification(reminder, { mosqueName: config.name, calendar, localizer }),
-    );
+    return formatNotifications(limitReminders(plan), {
+      mosqueName: config.name,
+      calendar,
+      localizer,
+    });
   }
 
   createSnapshot() {

@@ -8,7 +8,7 @@ import type { PlannedNotification } from '@/services/ReminderScheduler';
 import { type ReadonlyStore, updateFields } from '@/stores/createPersistedStore';
 
 import type { ReminderPermissionController } from './createReminderPermissionController';
-import { formatNotification } from './formatNotification';
+import { formatNotifications } from './formatNotifications';
 import type { RuntimeDependencies } from './RuntimeDependencies';
 
 export interface ScheduleStatus {
@@ -66,9 +66,7 @@ export function createReminderScheduleController(
       calendar,
       localizer: localizerStore.getState(),
     };
-    return limitReminders(plan, reservedCount).map((reminder) =>
-      formatNotification(reminder, options),
-    );
+    return formatNotifications(limitReminders(plan, reservedCount), options);
   }
 
   async function cancelOtherNotifications(

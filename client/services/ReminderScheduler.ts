@@ -20,6 +20,8 @@ export interface ReminderNotification {
 
 export interface PlannedNotification extends ReminderNotification {
   subject: ReminderSubject;
+  /** The time that the title names. */
+  time: Date;
 }
 
 /** Localised text that the system shows outside a notification's own content. */

@@ -58,12 +58,24 @@ function calculateDaytimeEvents(
   };
 }
 
+// Each day needs the events of its two neighbours, so consecutive days share most of them.
+const MAX_CACHED_DAYS = 16;
+const eventsCache = new Map<string, DaytimeEvents>();
+
+function getDaytimeEvents(coordinates: Coordinates, date: IsoDate): DaytimeEvents {
+  const key = `${coordinates.latitude},${coordinates.longitude},${date}`;
+  const events = eventsCache.get(key) ?? calculateDaytimeEvents(coordinates, date);
+  if (eventsCache.size >= MAX_CACHED_DAYS) eventsCache.clear();
+  eventsCache.set(key, events);
+  return events;
+}
+
 /** Returns unrounded astronomical times, without margins or offsets. */
 export function calculateSolarDay(location: ZonedCoordinates, date: IsoDate): SolarDay {
   const solarDate = getSolarDate(location, date);
-  const previous = calculateDaytimeEvents(location, addDays(solarDate, -1));
-  const current = calculateDaytimeEvents(location, solarDate);
-  const next = calculateDaytimeEvents(location, addDays(solarDate, 1));
+  const previous = getDaytimeEvents(location, addDays(solarDate, -1));
+  const current = getDaytimeEvents(location, solarDate);
+  const next = getDaytimeEvents(location, addDays(solarDate, 1));
   return {
     ...current,
     previousNight: { sunsetMs: previous.sunsetMs, sunriseMs: current.sunriseMs },

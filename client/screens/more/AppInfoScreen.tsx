@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { AppText } from '@/components/AppText';
 import { LinkItem } from '@/components/LinkItem';
 import { ListGroup } from '@/components/ListGroup';
@@ -92,17 +93,19 @@ export function AppInfoScreen(): ReactNode {
           title={t('about.times')}
           paragraphs={describeTimeSources(config, today, localizer)}
         />
-        <ParagraphGroup title={t('about.privacy')} paragraphs={privacyParagraphs} />
-        <ListGroup title={t('about.credits')}>
-          {CREDITS.map(({ role, icon, sources }) => (
-            <ListItem
-              key={role}
-              icon={icon}
-              label={t(`about.creditRoles.${role}`)}
-              subtitle={isolateText(sources)}
-            />
-          ))}
-        </ListGroup>
+        <AfterFirstFrame>
+          <ParagraphGroup title={t('about.privacy')} paragraphs={privacyParagraphs} />
+          <ListGroup title={t('about.credits')}>
+            {CREDITS.map(({ role, icon, sources }) => (
+              <ListItem
+                key={role}
+                icon={icon}
+                label={t(`about.creditRoles.${role}`)}
+                subtitle={isolateText(sources)}
+              />
+            ))}
+          </ListGroup>
+        </AfterFirstFrame>
       </ScrollContent>
       <PinnedNotice notice={failureNotice} />
     </ScreenFrame>

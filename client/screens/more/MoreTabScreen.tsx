@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { LinkItem } from '@/components/LinkItem';
 import { ListGroup } from '@/components/ListGroup';
 import { PinnedNotice } from '@/components/PinnedNotice';
@@ -35,16 +36,18 @@ export function MoreTabScreen(): ReactNode {
           </ListGroup>
         )}
         <ReminderSettingsGroup />
-        <PreferencesGroup />
-        <BackupGroup />
-        <ListGroup title={t('about.section')}>
-          <LinkItem
-            icon="information-circle-outline"
-            label={t('about.title')}
-            subtitle={t('about.version', { version: appVersion })}
-            onPress={() => navigation.navigate('AppInfo')}
-          />
-        </ListGroup>
+        <AfterFirstFrame>
+          <PreferencesGroup />
+          <BackupGroup />
+          <ListGroup title={t('about.section')}>
+            <LinkItem
+              icon="information-circle-outline"
+              label={t('about.title')}
+              subtitle={t('about.version', { version: appVersion })}
+              onPress={() => navigation.navigate('AppInfo')}
+            />
+          </ListGroup>
+        </AfterFirstFrame>
       </ScrollContent>
       <PinnedNotice notice={failureNotice ?? reminderNotice} />
     </ScreenFrame>

@@ -37,9 +37,9 @@ function useSuhurOffer(today: IsoDate): Notice | null {
   const suhurSwitch = useReminderSwitch('suhur');
   const ramadan = getUpcomingRamadan(useHijriCalendar(), today);
   const isDue = countDaysBetween(today, ramadan.first) <= DAYS_PER_WEEK;
-  if (!isDue || suhurEnabled || suhurOfferYear === ramadan.hijriYear) return null;
+  if (!isDue || suhurEnabled || suhurOfferYear === ramadan.year) return null;
 
-  const closeOffer = (): void => changeState({ suhurOfferYear: ramadan.hijriYear });
+  const closeOffer = (): void => changeState({ suhurOfferYear: ramadan.year });
 
   function acceptOffer(): void {
     closeOffer();

@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { Circle, G, Svg } from 'react-native-svg';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { AppText } from '@/components/AppText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { OBLIGATORY_PRAYERS } from '@/lib/prayer/prayerKeys';
 import { usePalette } from '@/theme/usePalette';
+
+import { ProgressArc } from './ProgressArc';
 
 const MAX_SIZE = 240;
 const MIN_SIZE = 170;
 const WINDOW_HEIGHT_SHARE = 0.27;
 const STROKE_WIDTH = 14;
 const RING_RADIUS = (MAX_SIZE - STROKE_WIDTH) / 2;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
-
-const AnimatedArc = Animated.createAnimatedComponent(Circle);
 
 interface Props {
   doneCount: number;
@@ -31,17 +30,6 @@ export function CompletionRing({ doneCount, isExcused }: Props): ReactNode {
   const doneShare = counts.done / counts.total;
   const caption = t(doneShare === 1 ? 'tracker.complete' : 'tracker.prayed');
 
-  // A green arc fades in over the gold one as the ring fills.
-  const progress = useDerivedValue(() => withTiming(doneShare));
-  const goldArcProps = useAnimatedProps(() => ({
-    strokeDashoffset: RING_LENGTH * (1 - progress.get()),
-    opacity: progress.get() > 0 ? 1 : 0,
-  }));
-  const greenArcProps = useAnimatedProps(() => ({
-    strokeDashoffset: RING_LENGTH * (1 - progress.get()),
-    opacity: progress.get() ** 2,
-  }));
-
   return (
     <View
       accessible
@@ -52,18 +40,10 @@ export function CompletionRing({ doneCount, isExcused }: Props): ReactNode {
       <Svg width={size} height={size} viewBox="-120 -120 240 240" style={styles.drawing}>
         <G transform="rotate(-90)" fill="none" strokeWidth={STROKE_WIDTH} strokeLinecap="round">
           <Circle r={RING_RADIUS} stroke={palette.divider} />
-          <AnimatedArc
-            r={RING_RADIUS}
-            stroke={palette.gold}
-            strokeDasharray={RING_LENGTH}
-            animatedProps={goldArcProps}
-          />
-          <AnimatedArc
-            r={RING_RADIUS}
-            stroke={palette.green}
-            strokeDasharray={RING_LENGTH}
-            animatedProps={greenArcProps}
-          />
+          {/* The arc is the first use of reanimated, which takes long to initialise. */}
+          <AfterFirstFrame>
+            <ProgressArc radius={RING_RADIUS} doneShare={doneShare} />
+          </AfterFirstFrame>
         </G>
       </Svg>
       <AppText variant="ringCount">{t('tracker.count', counts)}</AppText>

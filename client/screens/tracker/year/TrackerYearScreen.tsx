@@ -61,6 +61,7 @@ export function TrackerYearScreen({ route }: Props): ReactNode {
         keyExtractor={({ first }) => first}
         initialNumToRender={2}
         maxToRenderPerBatch={2}
+        windowSize={3}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.introduction}>

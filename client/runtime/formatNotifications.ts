@@ -28,20 +28,31 @@ function listPrayerDetails(
   ];
 }
 
-export function formatNotification(
-  { day, time, needsRenewal, ...reminder }: LimitedReminder,
+export function formatNotifications(
+  reminders: LimitedReminder[],
   options: TextOptions,
-): PlannedNotification {
+): PlannedNotification[] {
   const { t, formatTimeOfDay, isolateText, joinCaption } = options.localizer;
-  const prayer = reminder.subject === 'suhur' ? 'fajr' : reminder.subject;
-  const details = prayer === 'juma' ? [] : listPrayerDetails(day, prayer, options);
-  const body = joinCaption([...details, isolateText(options.mosqueName)]);
-  return {
-    ...reminder,
-    title: t('reminders.notificationTitle', {
-      prayer: t(`prayers.${prayer}`),
-      time: formatTimeOfDay(time),
-    }),
-    body: needsRenewal ? `${body}\n${t('reminders.keepComing')}` : body,
-  };
+  const prayerNames = t('prayers', { returnObjects: true });
+  const renewalText = t('reminders.keepComing');
+
+  return reminders.map(
+    ({ notificationId, subject, day, time, fireAt, prayedTarget, needsRenewal }) => {
+      const prayer = subject === 'suhur' ? 'fajr' : subject;
+      const details = prayer === 'juma' ? [] : listPrayerDetails(day, prayer, options);
+      const body = joinCaption([...details, isolateText(options.mosqueName)]);
+      return {
+        notificationId,
+        subject,
+        time,
+        fireAt,
+        prayedTarget,
+        title: t('reminders.notificationTitle', {
+          prayer: prayerNames[prayer],
+          time: formatTimeOfDay(time),
+        }),
+        body: needsRenewal ? `${body}\n${renewalText}` : body,
+      };
+    },
+  );
 }
