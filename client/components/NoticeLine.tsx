@@ -32,7 +32,7 @@ export function NoticeLine({ title, message, action, onDismiss }: Notice): React
             onPress={action.onPress}
             style={styles.action}
           >
-            <AppText variant="section" color="green">
+            <AppText variant="compactLabel" color="green">
               {action.label}
             </AppText>
           </TapTarget>

@@ -50,7 +50,7 @@ export function CongregationSummary({ period: { previous, next }, jumaTimes }: P
                 })
               : t('prayers.juma')}
           </AppText>
-          <AppText variant="label" color="onGold" isCentered>
+          <AppText variant="compactLabel" color="onGold" isCentered>
             {formatTimeList(jumaTimes)}
           </AppText>
         </View>

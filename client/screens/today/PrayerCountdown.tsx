@@ -20,6 +20,15 @@ interface Props {
 }
 
 export function PrayerCountdown({ target }: Props): ReactNode {
+  return (
+    <View style={LEFT_TO_RIGHT}>
+      <CountdownDigits target={target} />
+      <UnitLabels />
+    </View>
+  );
+}
+
+function CountdownDigits({ target }: Props): ReactNode {
   const { t } = useLocalizer();
   const now = useCurrentTime(SECOND_MS);
   const { hours, minutes, seconds } = splitSeconds(countUnitsUntil(target, now, SECOND_MS));
@@ -33,16 +42,13 @@ export function PrayerCountdown({ target }: Props): ReactNode {
         hours: t('today.hoursLeft', { count: hours }),
         minutes: t('today.minutesLeft', { count: minutes }),
       })}
-      style={LEFT_TO_RIGHT}
+      style={styles.boxes}
     >
-      <View aria-hidden style={styles.boxes}>
-        <DigitBox value={hours} />
-        <Separator />
-        <DigitBox value={minutes} />
-        <Separator />
-        <DigitBox value={seconds} />
-      </View>
-      <UnitLabels />
+      <DigitBox value={hours} />
+      <Separator />
+      <DigitBox value={minutes} />
+      <Separator />
+      <DigitBox value={seconds} />
     </View>
   );
 }
@@ -53,7 +59,7 @@ function DigitBox({ value }: { value: number }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const minWidth = BOX_WIDTH * Math.min(fontScale, TEXT_VARIANTS.countdown.maxFontScale);
   return (
-    <View style={[styles.box, { minWidth, backgroundColor: palette.greenTint }]}>
+    <View aria-hidden style={[styles.box, { minWidth, backgroundColor: palette.greenTint }]}>
       <AppText variant="countdown" isCentered>
         {formatDigits(padNumber(value))}
       </AppText>

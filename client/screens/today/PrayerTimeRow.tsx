@@ -85,7 +85,7 @@ export function PrayerTimeRow({ occurrence, viewedDate, state }: Props): ReactNo
         </View>
         {congregation && (
           <AppText
-            variant={congregation.kind === 'juma' ? 'section' : 'rowCaption'}
+            variant={congregation.kind === 'juma' ? 'compactLabel' : 'rowCaption'}
             color={colors.caption}
           >
             {congregationText}
@@ -98,7 +98,7 @@ export function PrayerTimeRow({ occurrence, viewedDate, state }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs, paddingEnd: SPACING.xs, paddingVertical: 3 },
+  row: { gap: SPACING.xs, paddingEnd: SPACING.xs, paddingVertical: 2 },
   lines: { flex: 1, alignItems: 'flex-start' },
   firstLine: { alignSelf: 'stretch', justifyContent: 'space-between' },
   wrappingRow: {
