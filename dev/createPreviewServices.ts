@@ -1,5 +1,6 @@
 import type { MosqueConfig } from '@/lib/config/MosqueConfig';
 import type { Coordinates } from '@/lib/coordinates';
+import { MINUTE_MS } from '@/lib/time/durations';
 import type { AppServices } from '@/services/AppServices';
 import { createCalendarFeedSource } from '@/services/createCalendarFeedSource';
 import { createClock } from '@/services/createClock';
@@ -53,6 +54,7 @@ export function createPreviewServices(query: URLSearchParams, config: MosqueConf
 
   const reminderScheduler = new FakeReminderScheduler(clock);
   reminderScheduler.permission = parsePermission(query.get('notifications'));
+  clock.subscribeToTicks(MINUTE_MS, () => reminderScheduler.deliverDueNotifications());
 
   return {
     clock,

@@ -33,6 +33,15 @@ export class FakeReminderScheduler implements ReminderScheduler {
       .sort((left, right) => left.fireAt.getTime() - right.fireAt.getTime());
   }
 
+  /** Removes each notification whose fireAt has passed, and reports its delivery. */
+  deliverDueNotifications(): void {
+    for (const { notificationId, fireAt } of this.notifications.values()) {
+      if (fireAt > this.clock.getNow()) continue;
+      this.notifications.delete(notificationId);
+      this.deliveries.emitValue();
+    }
+  }
+
   async getPermission(): Promise<NotificationPermission> {
     return this.permission;
   }

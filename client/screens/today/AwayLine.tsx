@@ -31,7 +31,7 @@ export function AwayLine(): ReactNode {
       style={[styles.line, { backgroundColor: palette.goldTint }]}
     >
       <Icon name="airplane-outline" color="text" size={18} />
-      <AppText variant="section" numberOfLines={2} style={styles.label}>
+      <AppText variant="compactLabel" numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
       <Icon name="chevron-forward" color="text" size={16} />
