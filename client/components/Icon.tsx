@@ -3,8 +3,8 @@ import { StyleSheet, Text } from 'react-native';
 
 import { useLayoutDirection } from '@/i18n/localizerContext';
 import iconGlyphs from '@/theme/iconGlyphs.json';
-import { FONT_FAMILY } from '@/theme/typography';
 import type { ColorToken } from '@/theme/palettes';
+import { FONT_FAMILY } from '@/theme/typography';
 import { usePalette } from '@/theme/usePalette';
 
 /** `npm run font:build -- <name>` adds an icon of Ionicons. */
