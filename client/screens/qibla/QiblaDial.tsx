@@ -84,7 +84,7 @@ export function QiblaDial({
               </UprightMarker>
             ))}
             <UprightMarker bearingDegrees={bearingDegrees} radius={RIM_RADIUS} {...markerProps}>
-              <KaabaIcon borderColor={accentColor} />
+              <KaabaMarker borderColor={accentColor} />
             </UprightMarker>
           </>
         )}
@@ -108,7 +108,7 @@ function CardinalPoint({ name, isNorth }: { name: string; isNorth: boolean }): R
   );
 }
 
-function KaabaIcon({ borderColor }: { borderColor: string }): ReactNode {
+function KaabaMarker({ borderColor }: { borderColor: string }): ReactNode {
   const palette = usePalette();
   return (
     <Svg testID="kaabaMarker" width={48} height={48} viewBox="-24 -24 48 48">
