@@ -1,7 +1,6 @@
 import type { Localizer } from '@/i18n/createLocalizer';
-import { DAY_MS } from '@/lib/time/durations';
-import { convertToEpochDay, type IsoDate } from '@/lib/time/isoDate';
-import { convertToWallTime } from '@/lib/time/timezone';
+import type { IsoDate } from '@/lib/time/isoDate';
+import { calculateDayOffset } from '@/lib/time/timezone';
 
 import type { TimeCell } from './MonthRow';
 
@@ -11,6 +10,5 @@ export function createTimeCell(
   time: Date,
   timezone: string,
 ): TimeCell {
-  const epochDay = Math.floor(convertToWallTime(time.getTime(), timezone) / DAY_MS);
-  return { text: formatCompactTime(time), dayOffset: epochDay - convertToEpochDay(rowDate) };
+  return { text: formatCompactTime(time), dayOffset: calculateDayOffset(rowDate, time, timezone) };
 }

@@ -50,6 +50,13 @@ export function getZonedDate(instant: Date, timezone: string): IsoDate {
   return convertFromEpochDay(Math.floor(convertToWallTime(instant.getTime(), timezone) / DAY_MS));
 }
 
+/** Returns the days from date to the date of instant, such as 1 for an Isha after midnight. */
+export function calculateDayOffset(date: IsoDate, instant: Date, timezone: string): number {
+  return (
+    Math.floor(convertToWallTime(instant.getTime(), timezone) / DAY_MS) - convertToEpochDay(date)
+  );
+}
+
 export function getZonedMinuteOfDay(instant: Date, timezone: string): number {
   return Math.floor(convertToWallTime(instant.getTime(), timezone) / MINUTE_MS) % MINUTES_PER_DAY;
 }

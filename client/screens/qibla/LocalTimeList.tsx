@@ -9,8 +9,8 @@ import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { findFastingLabel } from '@/lib/prayer/findFastingLabel';
-import { countDaysBetween, type IsoDate } from '@/lib/time/isoDate';
-import { getZonedDate } from '@/lib/time/timezone';
+import type { IsoDate } from '@/lib/time/isoDate';
+import { calculateDayOffset } from '@/lib/time/timezone';
 import type { LocalPrayerTime } from '@/lib/travel/calculateLocalTimes';
 import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -42,7 +42,7 @@ export function LocalTimeList({ title, date, prayerTimes, next, timezone }: Prop
             key={prayerTime.prayer}
             prayerTime={prayerTime}
             isNext={prayerTime === next}
-            dayOffset={countDaysBetween(date, getZonedDate(prayerTime.time, timezone))}
+            dayOffset={calculateDayOffset(date, prayerTime.time, timezone)}
           />
         ))}
       </Surface>
@@ -71,13 +71,11 @@ function LocalTimeRow({ prayerTime, isNext, dayOffset }: RowProps): ReactNode {
       aria-label={label}
       style={[styles.row, { backgroundColor: isNext ? palette.highlight : palette.surface }]}
     >
-      <View style={styles.names}>
-        <AppText variant="name" color={color}>
-          {t(`prayers.${prayer}`)}
-        </AppText>
-        {fastingLabel && <Badge tone="gold" label={t(`fasting.${fastingLabel}`)} />}
-      </View>
+      <AppText variant="name" color={color}>
+        {t(`prayers.${prayer}`)}
+      </AppText>
       <View style={styles.time}>
+        {fastingLabel && <Badge tone="gold" label={t(`fasting.${fastingLabel}`)} />}
         <AppText variant="time" color={color}>
           {formatTimeOfDay(time)}
         </AppText>
@@ -98,18 +96,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  names: {
+  time: {
     flexDirection: 'row',
-    flexGrow: 1,
-    flexShrink: 1,
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: 6,
+    maxWidth: '100%',
   },
-  time: { flexDirection: 'row', gap: 2 },
 });

@@ -10,8 +10,8 @@ import { joinLabel } from '@/i18n/joinText';
 import { useLocalizer } from '@/i18n/localizerContext';
 import { findFastingLabel } from '@/lib/prayer/findFastingLabel';
 import type { PrayerOccurrence } from '@/lib/prayer/prayerPeriod';
-import { countDaysBetween, type IsoDate } from '@/lib/time/isoDate';
-import { getZonedDate } from '@/lib/time/timezone';
+import type { IsoDate } from '@/lib/time/isoDate';
+import { calculateDayOffset } from '@/lib/time/timezone';
 import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -43,7 +43,7 @@ export function PrayerTimeRow({ occurrence, viewedDate, state }: Props): ReactNo
   const fastingText = fastingLabel && t(`fasting.${fastingLabel}`);
   const otherDateText =
     date !== viewedDate && t(date > viewedDate ? 'common.tomorrow' : 'today.tonight');
-  const dayOffset = date < viewedDate ? 0 : countDaysBetween(date, getZonedDate(time, timezone));
+  const dayOffset = date < viewedDate ? 0 : calculateDayOffset(date, time, timezone);
   const congregationText = congregation && formatCongregation(congregation);
   const label = joinLabel([
     t(`prayers.${prayer}`),
